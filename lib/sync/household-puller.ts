@@ -1,0 +1,95 @@
+import { pick } from 'es-toolkit';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import { hasErrorCode } from '@/lib/api/api-error';
+import type { SyncPage } from '@/lib/api/types';
+import type { ChangeSet } from '@/lib/cache/apply-changes';
+import type { HouseholdCache } from '@/lib/cache/household-cache';
+import { SyncAbortedError } from '@/lib/sync/connection';
+import { collectMissingRecords } from '@/lib/sync/missing-records';
+import type { Replica } from '@/lib/sync/replica';
+
+/**
+ * A download of the whole history over an existing cache, after a server restore. The cache keeps
+ * `expiredCursor` until the last page, so a restart begins the download again.
+ */
+interface Redownload {
+  expiredCursor: string | null;
+  cursor: string | null;
+  receivedIds: Set<string>;
+}
+
+/** Downloads one household's changes into its cache. */
+export class HouseholdPuller {
+  private readonly cache: HouseholdCache;
+  private redownload: Redownload | null = null;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly householdId: string,
+  ) {
+    this.cache = replica.caches.getCache(householdId);
+  }
+
+  /** Each page is its own exchange, so queued writes are sent between the pages. */
+  async pullChanges(): Promise<void> {
+    let hasMore = true;
+    while (hasMore && this.replica.account.listHouseholdIds().includes(this.householdId)) {
+      hasMore = await this.replica.connection.runExchange((apiClient) => this.pullPage(apiClient));
+    }
+  }
+
+  /** Resolves to true when another page must be requested. */
+  private async pullPage(apiClient: ApiClient): Promise<boolean> {
+    const storedCursor = await this.cache.getCursor();
+    if (this.redownload?.expiredCursor !== storedCursor) this.redownload = null;
+    const cursor = this.redownload ? this.redownload.cursor : storedCursor;
+    try {
+      const page = await apiClient.getSyncPage(this.householdId, cursor);
+      await this.updateAccount(page);
+      if (!this.replica.account.canAccessHousehold(this.householdId)) return false;
+      await (this.redownload ? this.storeRedownloadPage(page, this.redownload) : this.storePage(page, storedCursor));
+      return page.hasMore;
+    } catch (error) {
+      if (hasErrorCode(error, 'cursor_expired') && cursor !== null) {
+        this.redownload = { expiredCursor: storedCursor, cursor: null, receivedIds: new Set() };
+        return true;
+      }
+      if (!hasErrorCode(error, 'not_a_member')) throw error;
+      await this.replica.removeHousehold(this.householdId);
+      return false;
+    }
+  }
+
+  private async updateAccount({ serverTime, changes }: SyncPage): Promise<void> {
+    const { account, clock, userId } = this.replica;
+    // The transfer time makes this a slight underestimate, so stamps never lie in the future.
+    await account.saveClockOffset(Date.parse(serverTime) - clock.now());
+    const [household] = changes.households;
+    const member = changes.members.find(({ id }) => id === userId);
+    await account.updateHousehold(this.householdId, {
+      ...(household && pick(household, ['name', 'timeZone'])),
+      ...(member && pick(member, ['role', 'accessExpiresAt'])),
+    });
+  }
+
+  private async storePage(page: ChangeSet & { cursor: string | null; hasMore: boolean }, previousCursor: string | null): Promise<void> {
+    const completedAt = page.hasMore ? undefined : this.replica.clock.now();
+    const isStored = await this.cache.applyPage(page, { previousCursor, cursor: page.cursor, completedAt });
+    if (!isStored) throw new SyncAbortedError(`The cache of household ${this.householdId} was invalidated during the pull`);
+  }
+
+  private async storeRedownloadPage(page: SyncPage, redownload: Redownload): Promise<void> {
+    const { expiredCursor, receivedIds } = redownload;
+    for (const { id } of [...Object.values(page.changes).flat(), ...page.deletions]) receivedIds.add(id);
+
+    if (page.hasMore) {
+      await this.storePage({ ...page, cursor: expiredCursor }, expiredCursor);
+      redownload.cursor = page.cursor;
+    } else {
+      const missingRecords = await collectMissingRecords(this.replica, this.householdId, receivedIds);
+      await this.storePage({ ...page, deletions: [...page.deletions, ...missingRecords] }, expiredCursor);
+      this.redownload = null;
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { ApiError } from '@/lib/api/api-error';
+import type { Replica } from '@/lib/sync/replica';
+import { sendWrite } from '@/lib/sync/send-write';
+import type { QueueItem, Rejection } from '@/lib/sync/write-queue';
+
+export const MAX_SERVER_ERROR_COUNT = 5;
+
+/** Sends the pending writes in order. */
+export class QueueFlusher {
+  private readonly serverErrorCounts = new WeakMap<QueueItem, number>();
+  private successCountAtServerError = 0;
+
+  constructor(private readonly replica: Replica) {}
+
+  /** Rejects at the first write that must be sent again. */
+  async flushQueue(): Promise<void> {
+    const { queue, outputs } = this.replica;
+    for (let item = queue.getNextItem(); item; item = queue.getNextItem()) {
+      const rejection = await this.sendItem(item);
+      await queue.settleItem(item, rejection);
+      if (!rejection) outputs.acknowledgements.emit(item.write);
+    }
+  }
+
+  private async sendItem(item: QueueItem): Promise<Rejection | null> {
+    try {
+      return await sendWrite(this.replica, item.write);
+    } catch (error) {
+      const isServerError = error instanceof ApiError && error.status === 500;
+      if (!isServerError || this.countServerError(item) < MAX_SERVER_ERROR_COUNT) throw error;
+      return { reason: 'serverError', message: error.message };
+    }
+  }
+
+  /** A 500 counts only if a request has succeeded since the last one, so an outage rejects nothing. */
+  private countServerError(item: QueueItem): number {
+    const { successCount } = this.replica.connection;
+    const increment = successCount > this.successCountAtServerError ? 1 : 0;
+    const errorCount = (this.serverErrorCounts.get(item) ?? 0) + increment;
+    this.successCountAtServerError = successCount;
+    this.serverErrorCounts.set(item, errorCount);
+    return errorCount;
+  }
+}
