@@ -1,0 +1,69 @@
+import { getCalendars, Weekday } from 'expo-localization';
+import { DateTime } from 'luxon';
+import { type ReactElement, useState } from 'react';
+import { DatePickerModal } from 'react-native-paper-dates';
+
+import type { FieldProps } from '@/components/ui/FieldFrame';
+import { PickerField } from '@/components/ui/PickerField';
+import { usePickerLocale } from '@/hooks/ui/usePickerLocale';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { CalendarDate } from '@/lib/time/calendar';
+
+export interface DateFieldProps extends FieldProps {
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  /** Makes the date optional by adding a clear button. */
+  onClear?: () => void;
+  placeholder?: string;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+}
+
+// The picker represents a day as a Date in the phone's own time zone.
+function toPickerDate(date: CalendarDate | null | undefined): Date | undefined {
+  return date ? DateTime.fromISO(date).toJSDate() : undefined;
+}
+
+export function DateField({
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const { formatDate } = useFormatter();
+  const locale = usePickerLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleConfirm({ date }: { date: Date | undefined }): void {
+    setIsOpen(false);
+    if (date) onChange(DateTime.fromJSDate(date).toISODate() as CalendarDate);
+  }
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon="calendar-outline"
+        valueText={value && formatDate(value)}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePickerModal
+          visible
+          mode="single"
+          presentationStyle="pageSheet"
+          locale={locale}
+          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
+          label={fieldProps.label}
+          saveLabel="Done"
+          date={toPickerDate(value)}
+          validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

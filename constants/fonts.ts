@@ -1,0 +1,14 @@
+// The package's root export would bundle all 16 font files.
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+
+import { FONT_FAMILIES } from '@/constants/typography';
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.regular]: Nunito_400Regular,
+  [FONT_FAMILIES.semiBold]: Nunito_600SemiBold,
+  [FONT_FAMILIES.bold]: Nunito_700Bold,
+  [FONT_FAMILIES.extraBold]: Nunito_800ExtraBold,
+};

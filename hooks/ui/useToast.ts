@@ -1,0 +1,34 @@
+import { createContext, type Dispatch, type SetStateAction } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+export interface ToastAction {
+  label: string;
+  /** A rejected promise is reported in another toast. */
+  onPress: () => unknown;
+}
+
+export interface ToastOptions {
+  message: string;
+  /** At most two. */
+  actions?: readonly ToastAction[];
+  isError?: boolean;
+}
+
+export type ShowToast = (options: ToastOptions) => void;
+
+export interface ToastController {
+  showToast: ShowToast;
+  hideToast: () => void;
+  setBottomOffset: Dispatch<SetStateAction<number>>;
+}
+
+export const ToastContext = createContext<ToastController | null>(null);
+
+export function useToastController(): ToastController {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function useToast(): ShowToast {
+  return useToastController().showToast;
+}
