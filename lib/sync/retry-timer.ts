@@ -1,26 +1,22 @@
-import { MINUTE_MS, SECOND_MS } from '@/constants/durations';
+import { computeRetryDelayMs } from '@/lib/sync/backoff';
 import type { Clock } from '@/lib/time/clock';
 
-const INITIAL_DELAY_MS = 2 * SECOND_MS;
-const MAX_DELAY_MS = MINUTE_MS;
-
-/** Calls `onRetry` after an exponential backoff with jitter. */
+/** Calls `onRetry` after a delay that grows with each consecutive failure. */
 export class RetryTimer {
-  private attemptCount = 0;
+  private failureCount = 0;
   private cancelTimer: (() => void) | null = null;
 
   constructor(
     private readonly clock: Clock,
     private readonly onRetry: () => void,
-    private readonly getRandom: () => number = Math.random,
+    private readonly getRandom?: () => number,
   ) {}
 
   /** Does nothing while a retry is already scheduled. */
   scheduleRetry(): void {
     if (this.cancelTimer) return;
-    const maxDelayMs = Math.min(INITIAL_DELAY_MS * 2 ** this.attemptCount, MAX_DELAY_MS);
-    const delayMs = Math.round((maxDelayMs * (1 + this.getRandom())) / 2);
-    this.attemptCount += 1;
+    this.failureCount += 1;
+    const delayMs = computeRetryDelayMs(this.failureCount, this.getRandom);
     this.cancelTimer = this.clock.setTimer(() => {
       this.cancelTimer = null;
       this.onRetry();
@@ -30,6 +26,6 @@ export class RetryTimer {
   resetBackoff(): void {
     this.cancelTimer?.();
     this.cancelTimer = null;
-    this.attemptCount = 0;
+    this.failureCount = 0;
   }
 }

@@ -1,0 +1,166 @@
+import { DAY_MS } from '@/constants/durations';
+import type { HouseholdState } from '@/dev/in-memory-server/household-state';
+import { HttpError, type ServerResponse } from '@/dev/in-memory-server/http';
+import {
+  applyScheduleChange,
+  deriveReminderFields,
+  listEvents,
+} from '@/dev/in-memory-server/reminders';
+import {
+  capTimestamp,
+  findMembership,
+  hasAccess,
+  isSuperseded,
+  type Membership,
+  NO_CONTENT,
+  requireMember,
+  requirePermission,
+  type RouteContext,
+  type Routes,
+} from '@/dev/in-memory-server/server-state';
+import { COLLECTION_PATHS, type RecordOf, type WritableCollection } from '@/lib/api/collections';
+import type { Reminder } from '@/lib/api/types';
+import { WRITABLE_COLLECTIONS } from '@/lib/cache/tables';
+import { canCreateRecord, canModifyRecord } from '@/lib/permissions/permissions';
+import { buildCreatedRecord, type Fields } from '@/lib/sync/record-fields';
+import { toIsoString } from '@/lib/time/calendar';
+
+const LATE_WRITE_GRACE_MS = 2 * DAY_MS;
+const RABBIT_CHILD_COLLECTIONS = [
+  'logs',
+  'vetRecords',
+  'photos',
+  'milestones',
+  'alertResolutions',
+] as const;
+
+/** Also admits an expired member's logs and events that were created before the expiry. */
+function requireCreator(context: RouteContext, collection: WritableCollection): Membership {
+  const membership = findMembership(context);
+  const isAdmitted =
+    membership &&
+    (collection === 'logs' || collection === 'reminderEvents') &&
+    hasAccess(membership.member, capTimestamp(context.body.createdAt, context.now)) &&
+    hasAccess(membership.member, toIsoString(Date.parse(context.now) - LATE_WRITE_GRACE_MS));
+  return isAdmitted ? membership : requireMember(context);
+}
+
+function requireReferences(
+  household: HouseholdState,
+  { rabbitId, rabbitIds, reminderId }: Fields,
+): void {
+  const references = { rabbits: [rabbitId, rabbitIds].flat(), reminders: [reminderId] };
+  for (const collection of ['rabbits', 'reminders'] as const) {
+    for (const id of references[collection].filter((value) => typeof value === 'string')) {
+      household.refuseDeletedRecord(collection, id);
+      if (!household.findRecord(collection, id)) throw new HttpError(422, 'validation_failed');
+    }
+  }
+}
+
+function deleteWithChildren(
+  household: HouseholdState,
+  collection: WritableCollection,
+  record: RecordOf<WritableCollection>,
+): void {
+  household.deleteRecord(collection, record);
+  if (collection === 'reminders') {
+    for (const event of listEvents(household, record.id))
+      household.deleteRecord('reminderEvents', event);
+  }
+  if (collection !== 'rabbits') return;
+
+  for (const childCollection of RABBIT_CHILD_COLLECTIONS) {
+    for (const child of household.listRecords(childCollection)) {
+      if (child.rabbitId === record.id) household.deleteRecord(childCollection, child);
+    }
+  }
+  for (const reminder of household.listRecords('reminders')) {
+    const rabbitIds = reminder.rabbitIds.filter((id) => id !== record.id);
+    if (rabbitIds.length === 0) deleteWithChildren(household, 'reminders', reminder);
+    else if (rabbitIds.length < reminder.rabbitIds.length)
+      household.saveRecord('reminders', { ...reminder, rabbitIds });
+  }
+}
+
+function saveAndDerive(
+  household: HouseholdState,
+  collection: WritableCollection,
+  record: RecordOf<WritableCollection>,
+): RecordOf<WritableCollection> {
+  household.saveRecord(collection, record);
+  if (collection === 'reminders' || collection === 'reminderEvents')
+    deriveReminderFields(household);
+  return household.requireRecord(collection, record.id);
+}
+
+function createRecord(context: RouteContext, collection: WritableCollection): ServerResponse {
+  const { body, now } = context;
+  const { household, member } = requireCreator(context, collection);
+  requirePermission(canCreateRecord(member.role, collection));
+  household.refuseDeletedRecord(collection, String(body.id));
+  const storedRecord = household.findRecord(collection, String(body.id));
+  if (storedRecord) return { status: 200, body: storedRecord };
+
+  requireReferences(household, body);
+  const fields = {
+    ...body,
+    createdAt: capTimestamp(body.createdAt, now),
+    updatedAt: capTimestamp(body.updatedAt, now),
+  };
+  const record = buildCreatedRecord(collection, fields, {
+    householdId: household.id,
+    userId: member.id,
+  });
+  return { status: 201, body: saveAndDerive(household, collection, record) };
+}
+
+function updateRecord(context: RouteContext, collection: WritableCollection): ServerResponse {
+  const {
+    body,
+    now,
+    parameters: [, recordId = ''],
+  } = context;
+  const { household, member } = requireMember(context);
+  requirePermission(canCreateRecord(member.role, collection));
+  const storedRecord = household.requireRecord(collection, recordId);
+  requirePermission(canModifyRecord(member, collection, storedRecord));
+  const updatedAt = capTimestamp(body.updatedAt, now);
+  if (isSuperseded(updatedAt, storedRecord)) return { status: 200, body: storedRecord };
+
+  requireReferences(household, body);
+  let record = { ...storedRecord, ...body, updatedAt };
+  if (collection === 'reminders' && !('scheduleEffectiveAt' in body)) {
+    record = applyScheduleChange(household, [storedRecord, record] as [Reminder, Reminder], now);
+  }
+  return { status: 200, body: saveAndDerive(household, collection, record) };
+}
+
+function deleteRecord(context: RouteContext, collection: WritableCollection): ServerResponse {
+  const { household, member } = requireMember(context);
+  requirePermission(canCreateRecord(member.role, collection));
+  const record = household.findRecord(collection, context.parameters[1] ?? '');
+  if (record) {
+    requirePermission(canModifyRecord(member, collection, record));
+    deleteWithChildren(household, collection, record);
+    if (collection === 'reminderEvents') deriveReminderFields(household);
+  }
+  return NO_CONTENT;
+}
+
+function buildCollectionRoutes(collection: WritableCollection): Routes {
+  const path = `/households/:id/${COLLECTION_PATHS[collection]}`;
+  const routes: Routes = {
+    [`POST ${path}`]: (context) => createRecord(context, collection),
+    [`DELETE ${path}/:recordId`]: (context) => deleteRecord(context, collection),
+  };
+  if (collection !== 'reminderEvents' && collection !== 'alertResolutions') {
+    routes[`PATCH ${path}/:recordId`] = (context) => updateRecord(context, collection);
+  }
+  return routes;
+}
+
+export const RECORD_ROUTES: Routes = Object.assign(
+  {},
+  ...WRITABLE_COLLECTIONS.map(buildCollectionRoutes),
+);
