@@ -8,7 +8,7 @@ import type { Rabbit } from '@/lib/api/types';
 import type { RabbitTraits } from '@/lib/rabbits/rabbit-appearance';
 
 interface RabbitAvatarProps {
-  rabbit: RabbitTraits & Pick<Rabbit, 'name' | 'photoKey'>;
+  rabbit: RabbitTraits & Pick<Rabbit, 'photoKey'>;
   size: number;
 }
 
@@ -21,7 +21,6 @@ export function RabbitAvatar({ rabbit, size }: RabbitAvatarProps): ReactElement 
         <MediaImage
           mediaKey={rabbit.photoKey}
           variant="thumbnail"
-          accessibilityLabel={rabbit.name}
           fallback={portrait}
           style={{ width: size, height: size }}
         />

@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -19,6 +19,8 @@ export interface ChipOption<Value extends OptionValue> {
 export interface ChipGroupBaseProps<Value extends OptionValue> extends FieldGroupProps {
   options: readonly ChipOption<Value>[];
   isScrollable?: boolean;
+  /** Follows the last chip. */
+  trailing?: ReactNode;
 }
 
 interface ChipGroupProps<Value extends OptionValue> extends ChipGroupBaseProps<Value> {
@@ -39,6 +41,7 @@ export function ChipGroup<Value extends OptionValue>({
   onChange,
   onClear,
   isScrollable,
+  trailing,
   ...groupProps
 }: ChipGroupProps<Value>): ReactElement {
   return (
@@ -53,6 +56,7 @@ export function ChipGroup<Value extends OptionValue>({
             onPress={() => (value === selectedValue ? onClear?.() : onChange(value))}
           />
         ))}
+        {trailing}
       </ChipRow>
     </FieldGroup>
   );
@@ -63,6 +67,7 @@ export function MultiChipGroup<Value extends OptionValue>({
   value: selectedValues,
   onChange,
   isScrollable,
+  trailing,
   ...groupProps
 }: MultiChipGroupProps<Value>): ReactElement {
   return (
@@ -77,6 +82,7 @@ export function MultiChipGroup<Value extends OptionValue>({
             onPress={() => onChange(xor(selectedValues, [value]))}
           />
         ))}
+        {trailing}
       </ChipRow>
     </FieldGroup>
   );
