@@ -1,0 +1,25 @@
+import { handleNotificationResponse } from '@/lib/notifications/handle-response';
+import type { NotificationResponse } from '@/lib/notifications/types';
+import type { Services } from '@/lib/services/services';
+import type { SyncResult } from '@/lib/sync/types';
+
+/** Syncs a closed app, then extends its notifications and widget, which also works offline. */
+export async function runBackgroundSync({
+  session,
+  syncEngine,
+  notificationReconciler,
+}: Services): Promise<SyncResult> {
+  await session.restoreSession();
+  const result = await syncEngine.syncAll();
+  await notificationReconciler.reconcile();
+  return result;
+}
+
+/** Resolves only after the write was sent, because Android can end the process once it does. */
+export async function runBackgroundAction(
+  services: Services,
+  response: NotificationResponse,
+): Promise<void> {
+  await handleNotificationResponse(services, response);
+  await runBackgroundSync(services);
+}

@@ -1,0 +1,109 @@
+import { isEqual, once } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Account } from '@/lib/api/types';
+import { loadAccountSnapshot } from '@/lib/notifications/account-snapshot';
+import {
+  announceUrgentLogs,
+  clearUrgentLogHistory,
+} from '@/lib/notifications/announce-urgent-logs';
+import { EMPTY_PLAN, NotificationScheduler } from '@/lib/notifications/notification-scheduler';
+import {
+  createNotificationSettingsStore,
+  DEFAULT_MUTE_SETTINGS,
+  type NotificationSettingsStore,
+} from '@/lib/notifications/notification-settings';
+import { planNotifications } from '@/lib/notifications/plan-notifications';
+import type { NotificationPermission } from '@/lib/services/notification-service';
+import type { Services } from '@/lib/services/services';
+import { coalesceCalls } from '@/lib/sync/coalesce-calls';
+import { buildWidgetTimeline, SIGNED_OUT_TIMELINE } from '@/lib/widget/widget-timeline';
+
+export interface NotificationAccess {
+  permission: NotificationPermission;
+  canScheduleExactAlarms: boolean;
+}
+
+export interface NotificationStatus {
+  /** Null until the first reconcile. */
+  access: NotificationAccess | null;
+  hasReminders: boolean;
+  /** What made the latest reconcile fail, or null. */
+  error: unknown;
+}
+
+export interface NotificationReconciler {
+  settings: NotificationSettingsStore;
+  status: StoreApi<NotificationStatus>;
+  /** Updates the notifications and the widget from the cache. Runs serially and never rejects. */
+  reconcile(): Promise<void>;
+}
+
+type ReconcilerServices = Pick<
+  Services,
+  'clock' | 'locale' | 'notifications' | 'session' | 'storage' | 'syncEngine' | 'widget'
+>;
+
+export function createNotificationReconciler(services: ReconcilerServices): NotificationReconciler {
+  const { clock, notifications, session, storage, syncEngine, widget } = services;
+  const scheduler = new NotificationScheduler(notifications);
+  const settings = createNotificationSettingsStore(storage);
+  const loadSettings = once(() => settings.persist.rehydrate());
+  const status = createStore<NotificationStatus>(() => ({
+    access: null,
+    hasReminders: false,
+    error: null,
+  }));
+
+  async function refreshAccess(): Promise<void> {
+    const access = {
+      permission: await notifications.getPermission(),
+      canScheduleExactAlarms: notifications.canScheduleExactAlarms(),
+    };
+    if (isEqual(access, status.getState().access)) return;
+    // Android chooses between an exact and an inexact alarm when a notification is scheduled.
+    scheduler.invalidateSchedule();
+    status.setState({ access });
+  }
+
+  async function clearAccount(): Promise<void> {
+    status.setState({ hasReminders: false });
+    widget.setTimeline(SIGNED_OUT_TIMELINE);
+    await scheduler.applyPlan(EMPTY_PLAN);
+    await settings.setState(DEFAULT_MUTE_SETTINGS);
+    await clearUrgentLogHistory(storage);
+  }
+
+  async function applyAccount(account: Account): Promise<void> {
+    const snapshot = await loadAccountSnapshot(services, account);
+    const { households } = snapshot;
+    status.setState({
+      hasReminders: households.some(({ reminderStates }) => reminderStates.length > 0),
+    });
+
+    // iOS rejects a request that is made without the permission.
+    const isGranted = status.getState().access?.permission === 'granted';
+    await scheduler.applyPlan(
+      isGranted ? planNotifications(snapshot, settings.getState(), clock.now()) : EMPTY_PLAN,
+    );
+    if (isGranted) await announceUrgentLogs(services, snapshot);
+
+    const currentId = session.store.getState().household?.id;
+    const current = households.find(({ household }) => household.id === currentId);
+    widget.setTimeline(buildWidgetTimeline(current, clock.now()));
+  }
+
+  async function reconcile(): Promise<void> {
+    try {
+      await Promise.all([session.restoreSession(), loadSettings(), refreshAccess()]);
+      const { account } = syncEngine.store.getState();
+      if (!session.store.getState().credentials) await clearAccount();
+      else if (account) await applyAccount(account);
+      status.setState({ error: null });
+    } catch (error) {
+      status.setState({ error });
+    }
+  }
+
+  return { settings, status, reconcile: coalesceCalls(reconcile) };
+}

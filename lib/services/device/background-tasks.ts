@@ -1,0 +1,31 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+
+import { runBackgroundAction, runBackgroundSync } from '@/lib/background/background-work';
+import { consumeNativeResponse } from '@/lib/services/device/notification-service';
+import type { Services } from '@/lib/services/services';
+
+const SYNC_TASK_NAME = 'background-sync';
+const NOTIFICATION_TASK_NAME = 'notification-action';
+
+// The shortest interval that Android accepts. Both systems treat it as a lower bound.
+const SYNC_INTERVAL_MINUTES = 15;
+
+/** Must run in the entry file's module scope, because a background launch mounts no component. */
+export function registerBackgroundTasks(services: Services): void {
+  defineTask(SYNC_TASK_NAME, async () => {
+    const { isSynced } = await runBackgroundSync(services);
+    return isSynced
+      ? BackgroundTask.BackgroundTaskResult.Success
+      : BackgroundTask.BackgroundTaskResult.Failed;
+  });
+
+  defineTask<Notifications.NotificationTaskPayload>(NOTIFICATION_TASK_NAME, async ({ data }) => {
+    const response = 'actionIdentifier' in data && consumeNativeResponse(data);
+    if (response) await runBackgroundAction(services, response);
+  });
+
+  void BackgroundTask.registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES });
+  void Notifications.registerTaskAsync(NOTIFICATION_TASK_NAME);
+}

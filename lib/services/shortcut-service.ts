@@ -1,0 +1,17 @@
+export interface Shortcut {
+  id: string;
+  title: string;
+  url: string;
+  /** An SF Symbols name. */
+  iosSymbol: string;
+  /** A key of `androidIcons` in app.json. */
+  androidIcon: string;
+}
+
+/** The menu that a long press on the app's icon opens. */
+export interface ShortcutService {
+  /** Rejects on Android while the app has no activity. */
+  setShortcuts(shortcuts: readonly Shortcut[]): Promise<void>;
+  /** Also reports the shortcut that launched the app. Returns a function that removes `listener`. */
+  subscribeToUrls(listener: (url: string) => void): () => void;
+}
