@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
 
 import { HOUR_MS } from '@/constants/durations';
 import type { AccountSnapshot } from '@/lib/notifications/account-snapshot';
@@ -47,8 +47,9 @@ export async function announceUrgentLogs(
   }
 
   const seenLogs = [...history.seenLogs, ...unseenLogs.map(({ log: { id, at } }) => ({ id, at }))];
+  const downloadedIds = households.map(({ household }) => household.id);
   const nextHistory: UrgentLogHistory = {
-    householdIds: households.map(({ household }) => household.id),
+    householdIds: union(history.householdIds, downloadedIds),
     seenLogs: seenLogs.filter(({ at }) => now - Date.parse(at) <= URGENT_LOG_WINDOW_MS),
   };
   if (!isEqual(nextHistory, history))

@@ -25,35 +25,34 @@ export class NotificationScheduler {
   }
 
   async applyPlan(plan: NotificationPlan): Promise<void> {
-    // Canceling first means that a notification which fires in between is still dismissed.
-    await this.cancelObsolete(plan);
-    await this.dismissObsolete(plan);
-    await this.scheduleChanged(plan.requests);
-  }
-
-  private async cancelObsolete({ requests, isCurrent }: NotificationPlan): Promise<void> {
-    const plannedIds = new Set(requests.map(({ id }) => id));
-    for (const id of this.appliedRequests.keys()) {
-      if (!plannedIds.has(id)) this.appliedRequests.delete(id);
-    }
-    for (const notification of await this.notifications.listScheduledNotifications()) {
-      // An inexact Android alarm is still scheduled after its time, and has yet to fire.
-      if (plannedIds.has(notification.id) || isCurrent(notification)) continue;
-      await this.notifications.cancelNotification(notification.id);
-    }
-  }
-
-  private async dismissObsolete({ isCurrent }: NotificationPlan): Promise<void> {
-    for (const notification of await this.notifications.listDeliveredNotifications()) {
-      if (!isCurrent(notification)) await this.notifications.dismissNotification(notification.id);
-    }
-  }
-
-  private async scheduleChanged(requests: readonly NotificationRequest[]): Promise<void> {
-    for (const request of requests) {
+    await this.removeObsoleteNotifications(plan);
+    for (const request of plan.requests) {
       if (isEqual(request, this.appliedRequests.get(request.id))) continue;
       await this.notifications.scheduleNotification(request);
       this.appliedRequests.set(request.id, request);
     }
+  }
+
+  private async removeObsoleteNotifications({
+    requests,
+    isCurrent,
+  }: NotificationPlan): Promise<void> {
+    const plannedIds = new Set(requests.map(({ id }) => id));
+    for (const id of this.appliedRequests.keys()) {
+      if (!plannedIds.has(id)) this.appliedRequests.delete(id);
+    }
+
+    // A current notification can still be scheduled, because an inexact Android alarm fires late.
+    function isObsolete(notification: NotificationSummary): boolean {
+      return !plannedIds.has(notification.id) && !isCurrent(notification);
+    }
+
+    // Canceling first means that a notification which fires in between is still dismissed.
+    const scheduled = await this.notifications.listScheduledNotifications();
+    for (const { id } of scheduled.filter(isObsolete))
+      await this.notifications.cancelNotification(id);
+    const delivered = await this.notifications.listDeliveredNotifications();
+    for (const { id } of delivered.filter(isObsolete))
+      await this.notifications.dismissNotification(id);
   }
 }

@@ -18,15 +18,18 @@ export function planNotifications(
 
   function isCurrent({ id, payload }: NotificationSummary): boolean {
     const snapshot = households.find(({ household }) => household.id === payload.householdId);
+    if (payload.kind === 'actionFailure') return true;
+    // A household keeps its notifications while it is being downloaded again.
+    if (!snapshot)
+      return account.households.some((household) => household.id === payload.householdId);
+
     switch (payload.kind) {
       case 'reminder':
         return unansweredIds.includes(id);
       case 'doseWarning':
-        return snapshot !== undefined && !hasUserCompleted(snapshot, payload, account.id);
+        return !hasUserCompleted(snapshot, payload, account.id);
       case 'urgentLog':
         return urgentLogs.some(({ log }) => log.id === payload.logId);
-      case 'actionFailure':
-        return true;
       case 'scheduleEnd':
         return false;
     }

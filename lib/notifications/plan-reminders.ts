@@ -45,7 +45,7 @@ function buildScheduleEndNotification({
   remindAt,
 }: HouseholdOccurrence): NotificationRequest {
   return {
-    id: 'schedule-end',
+    id: `schedule-end:${remindAt}`,
     title: 'A reminder is due',
     body: 'Open Hayloft to see it and to keep getting reminders.',
     triggerAt: remindAt,
