@@ -1,0 +1,55 @@
+"""The OpenAPI document, which flask-smorest builds from the routes and their schemas."""
+
+from http import HTTPStatus
+from typing import Any
+
+import flask_smorest
+from apispec import BasePlugin
+from flask import Flask
+
+from hayloft.api.errors import ErrorSchema
+from hayloft.api.schemas import to_camel_case
+
+BODY_ERRORS = (
+    HTTPStatus.BAD_REQUEST,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
+)
+
+
+class Api(flask_smorest.Api):
+    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]  # Inferred as the library's schema.
+
+
+class OperationDefaultsPlugin(BasePlugin):
+    """Names each operation after its endpoint and adds the errors that follow from its shape."""
+
+    def operation_helper(
+        self, _path: str | None = None, operations: dict[str, Any] | None = None, **kwargs: Any
+    ) -> None:
+        view_name = kwargs["rule"].endpoint.rpartition(".")[2]
+        for operation in (operations or {}).values():
+            operation.setdefault("operationId", to_camel_case(view_name))
+            statuses = list(BODY_ERRORS) if "requestBody" in operation else []
+            if operation.get("security") != []:
+                statuses.append(HTTPStatus.UNAUTHORIZED)
+            for status in statuses:
+                operation["responses"].setdefault(status.value, status.name)
+
+
+def create_api(app: Flask) -> Api:
+    api = Api(
+        app,
+        spec_kwargs={
+            "title": "Hayloft API",
+            "version": "1",
+            "openapi_version": "3.1.0",
+            "security": [{"sessionToken": []}],
+            "extra_plugins": [OperationDefaultsPlugin()],
+        },
+    )
+    api.spec.components.security_scheme(
+        "sessionToken", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
+    )
+    app.extensions["openapi"] = api.spec
+    return api

@@ -1,0 +1,23 @@
+"""Base schemas. Attributes are snake_case in Python and camelCase in JSON."""
+
+from typing import Any
+
+from marshmallow import Schema, fields
+
+
+def to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class BaseSchema(Schema):
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        field_obj.data_key = field_obj.data_key or to_camel_case(field_name)
+
+
+class ResponseSchema(BaseSchema):
+    """Makes every field required: a response includes an unset field as null."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = True

@@ -1,0 +1,12 @@
+"""The server's clock."""
+
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return normalize_instant(datetime.now(UTC))
+
+
+def normalize_instant(instant: datetime) -> datetime:
+    """Convert to UTC and truncate to milliseconds, so that the app can name the same instant."""
+    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)

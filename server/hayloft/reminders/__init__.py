@@ -1,0 +1,1 @@
+"""Reminders, their events and their recurrence rules."""
