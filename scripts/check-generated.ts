@@ -1,0 +1,19 @@
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const GENERATED_PATHS = [
+  'server/openapi.json',
+  'lib/api/generated/schema.ts',
+  'lib/api/generated/limits.ts',
+];
+
+const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
+execSync('npm run --silent generate:api', { stdio: 'inherit' });
+const stalePaths = GENERATED_PATHS.filter(
+  (path, index) => readFileSync(path, 'utf8') !== previousContents[index],
+);
+
+if (stalePaths.length > 0) {
+  console.error(`Regenerated stale files; review and commit them: ${stalePaths.join(', ')}`);
+  process.exit(1);
+}
