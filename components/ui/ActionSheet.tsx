@@ -6,6 +6,7 @@ import { SectionBody } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
+import { useErrorToast } from '@/hooks/ui/useToast';
 
 export interface ActionSheetOption {
   label: string;
@@ -15,7 +16,8 @@ export interface ActionSheetOption {
   /** Set on every option of a single choice. */
   isSelected?: boolean;
   isDestructive?: boolean;
-  onPress: () => void;
+  /** A rejected promise is reported in a toast. */
+  onPress: () => unknown;
 }
 
 interface ActionSheetProps {
@@ -27,6 +29,7 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ title, message, options, onClose }: ActionSheetProps): ReactElement {
+  const showError = useErrorToast();
   // The rows remain pressable during the closing animation.
   const hasSelectedRef = useRef(false);
 
@@ -34,7 +37,7 @@ export function ActionSheet({ title, message, options, onClose }: ActionSheetPro
     if (hasSelectedRef.current) return;
     hasSelectedRef.current = true;
     onClose();
-    option.onPress();
+    Promise.resolve(option.onPress()).catch(showError);
   }
 
   return (

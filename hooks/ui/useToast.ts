@@ -1,6 +1,7 @@
 import { createContext, type Dispatch, type SetStateAction } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { describeError } from '@/lib/api/describe-error';
 
 export interface ToastAction {
   label: string;
@@ -31,4 +32,10 @@ export function useToastController(): ToastController {
 
 export function useToast(): ShowToast {
   return useToastController().showToast;
+}
+
+/** Returns a rejection handler that explains the error in a toast. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return (error) => showToast({ message: describeError(error), isError: true });
 }
