@@ -25,6 +25,8 @@ export interface AgendaGroup {
 }
 
 export interface Agenda {
+  /** Whether any rabbit that is not archived has a reminder, on any day. */
+  hasReminders: boolean;
   groups: AgendaGroup[];
   snoozed: DueItem[];
   /** The items that count toward the day's progress, ordered by `dueAt`. */
@@ -98,6 +100,7 @@ export function buildAgenda({ states, rabbits, day, now }: AgendaInput): Agenda 
     ...snoozed.filter((item) => item.remindAt < day.to),
   ];
   return {
+    hasReminders: states.some((state) => state.rabbits.length > 0),
     groups: groupByRabbits(items, rabbits),
     snoozed: sortBy(snoozed, ['remindAt']),
     progressItems: sortBy(progressItems, ['dueAt']),

@@ -2,12 +2,12 @@ import { formatTimeAgo } from '@/lib/format/duration';
 import { formatList } from '@/lib/format/text';
 import type { DoseWarning } from '@/lib/reminders/dose-guard';
 import {
-  describeAttribution,
   describeDayAndTime,
   formatRabbitNames,
   type ReminderTextContext,
 } from '@/lib/reminders/due-text';
 import type { DuplicateDose } from '@/lib/reminders/duplicate-doses';
+import { describeAttribution } from '@/lib/reminders/event-text';
 import { findLastCompletion, type ReminderState } from '@/lib/reminders/reminder-state';
 
 export const DOSE_WARNING_TITLES: Record<DoseWarning['kind'], string> = {

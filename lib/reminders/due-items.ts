@@ -89,3 +89,8 @@ export function listCompletionChoices(state: ReminderState, dueAt: number, now: 
   const candidates = iterateOccurrencesBackward(state.schedule, Math.max(dueAt, now) + 1);
   return takeOccurrences(candidates, { from: state.openFrom, limit: MAX_COMPLETION_CHOICES });
 }
+
+/** Skipping also closes earlier occurrences, so a future one must be the first that is open. */
+export function canSkipItem({ state, dueAt }: DueItem, now: number): boolean {
+  return dueAt <= now || dueAt === findNextOccurrence(state.schedule, state.openFrom);
+}

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@/constants/durations';
-import type { ReminderEvent } from '@/lib/api/types';
 import { formatDuration } from '@/lib/format/duration';
 import type { Formatter } from '@/lib/format/formatter';
 import { formatList, joinDetails } from '@/lib/format/text';
@@ -57,38 +56,15 @@ export function describeDueStatus(item: DueItem, context: TimeTextContext): stri
   }
 }
 
-const ACTION_LABELS = { completed: 'Done', skipped: 'Skipped', snoozed: 'Snoozed' };
-
-/** Returns "7:32 by Sam". */
-export function describeAttribution(event: ReminderEvent, context: ReminderTextContext): string {
-  return `${describeTime(Date.parse(event.at), context)} by ${context.getMemberName(event.byUserId)}`;
-}
-
-/** Returns "Done 7:32 by Sam". */
-export function describeEvent(event: ReminderEvent, context: ReminderTextContext): string {
-  return `${ACTION_LABELS[event.action]} ${describeAttribution(event, context)}`;
-}
-
-/** Like `describeEvent`, for a row under the heading of the day on which the event was due. */
-export function describeHistoryEvent(
-  event: ReminderEvent,
-  { formatter, getMemberName }: ReminderTextContext,
-): string {
-  function formatInstant(isoInstant: string): string {
-    const instant = Date.parse(isoInstant);
-    const isOnDueDay =
-      getLocalDay(formatter, instant) === getLocalDay(formatter, Date.parse(event.dueAt));
-    return isOnDueDay
-      ? formatter.formatTime(instant)
-      : formatter.formatDateTime(instant, 'dayMonth');
-  }
-
-  const description = `${ACTION_LABELS[event.action]} ${formatInstant(event.at)} by ${getMemberName(event.byUserId)}`;
-  return event.snoozeUntil
-    ? `${description} until ${formatInstant(event.snoozeUntil)}`
-    : description;
-}
-
 export function formatRabbitNames(rabbits: readonly { name: string }[]): string {
   return formatList(rabbits.map((rabbit) => rabbit.name));
+}
+
+/** Returns "Breakfast for Clover, 8:00". */
+export function describeOccurrence(
+  { state, dueAt }: Pick<DueItem, 'state' | 'dueAt'>,
+  context: TimeTextContext,
+): string {
+  const rabbits = state.rabbits.length > 0 ? ` for ${formatRabbitNames(state.rabbits)}` : '';
+  return `${state.reminder.title}${rabbits}, ${describeTime(dueAt, context)}`;
 }

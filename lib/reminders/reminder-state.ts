@@ -1,7 +1,11 @@
 import { groupBy, maxBy } from 'es-toolkit';
 
 import type { HouseholdSummary, Rabbit, Reminder, ReminderEvent } from '@/lib/api/types';
-import { applyEvents, type ScheduleState } from '@/lib/reminders/open-occurrences';
+import {
+  applyEvents,
+  computeNextDueAt,
+  type ScheduleState,
+} from '@/lib/reminders/open-occurrences';
 import { parseSchedule } from '@/lib/reminders/schedule';
 import type { LocalRecord, RecordReader } from '@/lib/sync/types';
 
@@ -66,4 +70,9 @@ export function filterByRabbit(
 export function findLastCompletion({ events }: ReminderState): ReminderEvent | undefined {
   const completions = events.filter((event) => event.action === 'completed');
   return maxBy(completions, (event) => Date.parse(event.at));
+}
+
+export function getActivity(state: ReminderState): 'active' | 'paused' | 'finished' {
+  if (state.schedule.isPaused) return 'paused';
+  return computeNextDueAt(state) === null ? 'finished' : 'active';
 }
