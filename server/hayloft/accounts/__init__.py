@@ -1,0 +1,1 @@
+"""Users, sign-in, sessions and the signed-in user's own data."""

@@ -1,0 +1,1 @@
+"""Mail and push for logs that report an urgent sign."""

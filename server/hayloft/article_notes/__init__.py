@@ -1,0 +1,1 @@
+"""Each user's private notes on the care articles."""

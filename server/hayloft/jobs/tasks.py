@@ -1,0 +1,16 @@
+"""Periodic maintenance."""
+
+from celery import shared_task
+from sqlalchemy import delete
+
+from hayloft.accounts.models import AuthorizationCode, UserSession
+from hayloft.clock import get_current_time
+from hayloft.extensions import db
+
+
+@shared_task
+def delete_expired_credentials() -> None:
+    now = get_current_time()
+    db.session.execute(delete(AuthorizationCode).where(AuthorizationCode.expires_at <= now))
+    db.session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+    db.session.commit()

@@ -1,0 +1,1 @@
+"""Outgoing mail: content, the transactional outbox and SMTP delivery."""

@@ -1,0 +1,33 @@
+"""SMTP delivery through Flask-Mail."""
+
+import smtplib
+import ssl
+
+from flask import current_app
+from flask_mail import Connection, Message
+
+SMTP_TIMEOUT_SECONDS = 30
+
+
+class SmtpMailTransport:
+    def send(self, message: Message) -> None:
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
+
+
+class VerifiedConnection(Connection):
+    """Adds certificate verification and a timeout; Flask-Mail has a setting for neither."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        mail = self.mail
+        context = ssl.create_default_context()
+        host = (
+            smtplib.SMTP_SSL(mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+            if mail.use_ssl
+            else smtplib.SMTP(mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        )
+        if mail.use_tls:
+            host.starttls(context=context)
+        if mail.username:
+            host.login(mail.username, mail.password)
+        return host

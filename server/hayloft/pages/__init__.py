@@ -1,0 +1,1 @@
+"""HTML pages that open in a browser: shared parts and the links into the app."""

@@ -1,0 +1,1 @@
+"""Production entry points and their settings."""

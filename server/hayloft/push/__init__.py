@@ -1,0 +1,1 @@
+"""Push messages from one member's app to the other members' running apps."""

@@ -1,0 +1,1 @@
+"""Mail about unanswered medication and upcoming checkups."""
