@@ -6,18 +6,24 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
 import { type ImageImportOptions, useImageImport } from '@/hooks/media/useImageImport';
 
-const SOURCE_BUTTONS = [
-  { source: 'camera', label: 'Camera', icon: 'camera-outline' },
-  { source: 'library', label: 'Library', icon: 'images-outline' },
-] as const;
+interface ImageSourceChooserProps extends ImageImportOptions {
+  cameraLabel?: string;
+}
 
 /** The Camera and Library buttons, and the explanation of an import that did not succeed. */
-export function ImageSourceChooser(options: ImageImportOptions): ReactElement {
+export function ImageSourceChooser({
+  cameraLabel = 'Camera',
+  ...options
+}: ImageSourceChooserProps): ReactElement {
   const { importImages, activeSource, isImporting, problem } = useImageImport(options);
+  const sourceButtons = [
+    { source: 'camera', label: cameraLabel, icon: 'camera-outline' },
+    { source: 'library', label: 'Library', icon: 'images-outline' },
+  ] as const;
   return (
     <View style={styles.chooser}>
       <View style={styles.buttons}>
-        {SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
+        {sourceButtons.map(({ source, ...buttonProps }) => (
           <Button
             key={source}
             {...buttonProps}
@@ -38,5 +44,5 @@ export function ImageSourceChooser(options: ImageImportOptions): ReactElement {
 const styles = StyleSheet.create({
   chooser: { gap: SPACING.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: 130 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

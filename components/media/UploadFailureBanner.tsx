@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useMediaState } from '@/hooks/media/useMediaState';
-import { useToast } from '@/hooks/ui/useToast';
+import { useErrorToast } from '@/hooks/ui/useToast';
 import { useServices } from '@/hooks/useServices';
-import { describeError } from '@/lib/api/describe-error';
 import { formatCount } from '@/lib/format/text';
 import type { UploadFailureReason } from '@/lib/media/types';
 
@@ -26,7 +25,7 @@ export function UploadFailureBanner({
   isInset,
 }: UploadFailureBannerProps): ReactElement | null {
   const { media } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const uploads = useMediaState((state) => state.uploads);
   const failures = Object.values(uploads).flatMap(({ key, state }) =>
     state.status === 'failed' && (!mediaKeys || mediaKeys.includes(key))
@@ -37,9 +36,7 @@ export function UploadFailureBanner({
   if (!firstFailure) return null;
 
   function retryUploads(): void {
-    Promise.all(failures.map(({ key }) => media.retryUpload(key))).catch((error: unknown) =>
-      showToast({ message: describeError(error), isError: true }),
-    );
+    Promise.all(failures.map(({ key }) => media.retryUpload(key))).catch(showError);
   }
 
   return (

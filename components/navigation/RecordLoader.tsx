@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { useRecords } from '@/hooks/useRecords';
 import type { RecordOf } from '@/lib/api/collections';
 import type { ListableCollection } from '@/lib/sync/types';
@@ -34,17 +31,5 @@ export function RecordLoader<Name extends ListableCollection>({
   if (!initialRecord && currentRecord && !query.isFetching) setInitialRecord(currentRecord);
 
   if (recordId === undefined || initialRecord) return children(initialRecord);
-  return (
-    <Screen header={<StackHeader backButton="close" title={title} />}>
-      <QueryState query={{ ...query, data: query.isFetching ? undefined : query.data }}>
-        {() => (
-          <EmptyState
-            illustration="search"
-            title="No longer here"
-            message="Someone in your household deleted this."
-          />
-        )}
-      </QueryState>
-    </Screen>
-  );
+  return <MissingRecordScreen title={title} query={query} />;
 }

@@ -29,7 +29,9 @@ export function createDeviceMediaFileService(): MediaFileService {
 
     async listFiles(userId) {
       const files = openUserDirectory(userId).list();
-      return Object.fromEntries(files.map(({ uri }) => [Paths.basename(uri, FILE_EXTENSION), uri]));
+      return Object.fromEntries(
+        files.map(({ name, uri }) => [name.replace(FILE_EXTENSION, ''), uri]),
+      );
     },
 
     // Android streams into the destination and leaves a partial file there after a failure.
