@@ -6,7 +6,7 @@ export const COAT_COLORS = {
   white: { base: '#FBF4E9', shade: '#E2D5C3', light: '#FFFFFF' },
   gray: { base: '#CFD0D8', shade: '#9FA2B1', light: '#F4F2F1' },
   brown: { base: '#A57B5B', shade: '#7A563C', light: '#E6CFB6' },
-  black: { base: '#4B4A54', shade: '#33323B', light: '#8A8893' },
+  black: { base: '#575662', shade: '#3A3943', light: '#9C9AA5' },
 };
 
 export type Coat = keyof typeof COAT_COLORS;

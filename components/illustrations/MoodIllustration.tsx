@@ -5,7 +5,7 @@ import { COAT_COLORS, FACE_COLORS } from '@/constants/illustration-colors';
 
 const NEUTRAL_MOOD = 3;
 const MAX_MOOD = 5;
-const EAR_ANGLES = [140, 85, 36, 20, 8];
+const EAR_ANGLES = [116, 75, 36, 20, 8];
 
 /** A face whose ears and mouth rise with `mood`, from 1 to 5. */
 export function MoodIllustration({ mood }: { mood: number }): ReactElement {

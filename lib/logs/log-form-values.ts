@@ -5,8 +5,10 @@ import { SYMPTOM_LABELS } from '@/constants/symptom-tags';
 import type { LogEntry, LogEntryOf, LogType } from '@/lib/api/types';
 import type { Appetite, FecalOutput } from '@/lib/logs/describe-log';
 import { mergeTags } from '@/lib/logs/tags';
+import { toIsoString } from '@/lib/time/calendar';
 import type { WeightSettings } from '@/lib/units/types';
 import { createWeightInput, parseWeightInput, type WeightInput } from '@/lib/units/weight-input';
+import { convertEmptyToNull } from '@/lib/validation/text-schemas';
 
 type Level = LogEntryOf<'hay'>['data']['level'];
 
@@ -32,7 +34,7 @@ export interface LogFormValues {
   severity: LogEntryOf<'health'>['data']['severity'] | null;
 }
 
-export type LogContent = { [Type in LogType]: Pick<LogEntryOf<Type>, 'type' | 'data'> }[LogType];
+type LogContent = { [Type in LogType]: Pick<LogEntryOf<Type>, 'type' | 'data'> }[LogType];
 
 export function createBlankLogValues(type: LogType, settings: WeightSettings): LogFormValues {
   return {
@@ -91,8 +93,7 @@ function requireValue<Value>(value: Value | null, fieldName: string): Value {
   return value;
 }
 
-/** `values` must have passed the log form's schema. */
-export function convertValuesToContent(values: LogFormValues): LogContent {
+function convertValuesToContent(values: LogFormValues): LogContent {
   const { type, food, amount, appetite, fecalOutput } = values;
   switch (type) {
     case 'feeding':
@@ -116,4 +117,16 @@ export function convertValuesToContent(values: LogFormValues): LogContent {
       return { type, data: { tags, severity: requireValue(values.severity, 'severity') } };
     }
   }
+}
+
+/** `values` must have passed the log form's schema. */
+export function convertValuesToLog(
+  values: LogFormValues,
+  defaultAt: number,
+): LogContent & Pick<LogEntry, 'at' | 'notes'> {
+  return {
+    ...convertValuesToContent(values),
+    at: toIsoString(values.at ?? defaultAt),
+    notes: convertEmptyToNull(values.notes),
+  };
 }

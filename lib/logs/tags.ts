@@ -7,6 +7,13 @@ function normalizeTag(tag: string): string {
   return normalizeSearchText(describeTag(tag)).replace(/[.!]+$/, '');
 }
 
+export function splitTags(text: string): string[] {
+  return text
+    .split(/[,;\n]/)
+    .map((tag) => tag.trim())
+    .filter(Boolean);
+}
+
 /**
  * Appends the comma-separated tags of `text` to `selectedTags`. Typing the label of one of
  * `knownTags` selects that tag, so that "not eating" raises the same alert as its chip.
@@ -16,12 +23,8 @@ export function mergeTags(
   text: string,
   knownTags: readonly string[],
 ): string[] {
-  const typedTags = text
-    .split(/[,;\n]/)
-    .map((tag) => tag.trim())
-    .filter(Boolean)
-    .map(
-      (tag) => knownTags.find((knownTag) => normalizeTag(knownTag) === normalizeTag(tag)) ?? tag,
-    );
+  const typedTags = splitTags(text).map(
+    (tag) => knownTags.find((knownTag) => normalizeTag(knownTag) === normalizeTag(tag)) ?? tag,
+  );
   return uniqBy([...selectedTags, ...typedTags], normalizeTag);
 }

@@ -1,0 +1,137 @@
+import { memoize } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { LOG_FIELD_COMPONENTS } from '@/components/logs/LogFields';
+import { LogTimeAndNotes } from '@/components/logs/LogTimeAndNotes';
+import { LogTypeBar } from '@/components/logs/LogTypeBar';
+import { RabbitChips } from '@/components/rabbits/RabbitChips';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { LOG_TYPE_DETAILS } from '@/constants/log-types';
+import { SPACING } from '@/constants/spacing';
+import { useLogForm } from '@/hooks/logs/useLogForm';
+import { useLogHistory } from '@/hooks/logs/useLogHistory';
+import { useLogWriter } from '@/hooks/logs/useLogWriter';
+import { useUnits } from '@/hooks/units/useUnits';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import type { LogEntry, LogType, Rabbit } from '@/lib/api/types';
+import { generateId } from '@/lib/ids';
+import {
+  convertValuesToLog,
+  createBlankLogValues,
+  type LogFormValues,
+} from '@/lib/logs/log-form-values';
+import { findUsualMeal, selectDefaultRabbitIds } from '@/lib/logs/log-history';
+import { describeRabbitSelection } from '@/lib/rabbits/describe-rabbit';
+
+interface QuickLogSheetProps {
+  /** The rabbits to choose from. */
+  rabbits: readonly Rabbit[];
+  initialType: LogType;
+  initialRabbitId?: string;
+  onClose: () => void;
+}
+
+const TEXT_FIELD_NAMES = [
+  'food',
+  'amount',
+  'behaviorText',
+  'weight',
+  'symptomText',
+  'notes',
+] as const;
+
+export function QuickLogSheet(props: QuickLogSheetProps): ReactElement | null {
+  const history = useLogHistory();
+  return history ? <QuickLogForm {...props} history={history} /> : null;
+}
+
+function QuickLogForm({
+  rabbits,
+  initialType,
+  initialRabbitId,
+  history,
+  onClose,
+}: QuickLogSheetProps & { history: LogEntry[] }): ReactElement {
+  const allRabbitIds = rabbits.map((rabbit) => rabbit.id);
+  const form = useLogForm({
+    ...createBlankLogValues(initialType, useUnits()),
+    ...findUsualMeal(history, useNow()),
+    rabbitIds: initialRabbitId
+      ? [initialRabbitId]
+      : selectDefaultRabbitIds(history, initialType, allRabbitIds),
+  });
+  const { control, setValue } = form;
+  const type = useWatch({ control, name: 'type' });
+  const { dirtyFields } = useFormState({ control });
+  const { field: rabbitField, fieldState } = useController({ control, name: 'rabbitIds' });
+  const [hasChosenRabbits, setHasChosenRabbits] = useState(initialRabbitId !== undefined);
+  const saveLogs = useSaveLogs();
+  const TypeFields = LOG_FIELD_COMPONENTS[type];
+
+  function selectType(newType: LogType): void {
+    const isSelectionValid =
+      LOG_TYPE_DETAILS[newType].allowsMultipleRabbits || rabbitField.value.length === 1;
+    setValue('type', newType);
+    if (hasChosenRabbits && isSelectionValid) return;
+    rabbitField.onChange(selectDefaultRabbitIds(history, newType, allRabbitIds));
+  }
+
+  function selectRabbits(rabbitIds: string[]): void {
+    setHasChosenRabbits(true);
+    rabbitField.onChange(rabbitIds);
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={`Log ${type}`}
+      submitLabel={
+        rabbitField.value.length > 0
+          ? `Save for ${describeRabbitSelection(rabbits, rabbitField.value)}`
+          : 'Save'
+      }
+      hasUnsavedChanges={TEXT_FIELD_NAMES.some((name) => dirtyFields[name])}
+      onSubmit={saveLogs}
+      onClose={onClose}
+    >
+      <View style={styles.typeBar}>
+        <LogTypeBar selectedType={type} onSelect={selectType} />
+      </View>
+      <RabbitChips
+        isLabelHidden
+        rabbits={rabbits}
+        allowsMultiple={LOG_TYPE_DETAILS[type].allowsMultipleRabbits}
+        value={rabbitField.value}
+        onChange={selectRabbits}
+        error={fieldState.error?.message}
+      />
+      <TypeFields control={control} history={history} />
+      <LogTimeAndNotes control={control} />
+    </FormSheet>
+  );
+}
+
+function useSaveLogs(): (values: LogFormValues) => Promise<void> {
+  const { clock } = useServices();
+  const { createLogs } = useLogWriter();
+  // A retry after a partial failure repeats the same ids, so no rabbit gets the log twice.
+  const [getLogId] = useState(() => memoize((_key: string) => generateId()));
+
+  return (values) => {
+    const fields = convertValuesToLog(values, clock.now());
+    return createLogs(
+      values.rabbitIds.map((rabbitId) => ({
+        ...fields,
+        rabbitId,
+        id: getLogId(JSON.stringify([rabbitId, values])),
+      })),
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  typeBar: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xs },
+});

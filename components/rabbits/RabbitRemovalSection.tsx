@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useToast } from '@/hooks/ui/useToast';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useSetArchived } from '@/hooks/rabbits/useSetArchived';
+import type { Rabbit } from '@/lib/api/types';
+
+interface RabbitRemovalSectionProps {
+  rabbit: Rabbit;
+  onArchivedChange: () => void;
+  onDeleted: () => void;
+}
+
+export function RabbitRemovalSection({
+  rabbit,
+  onArchivedChange,
+  onDeleted,
+}: RabbitRemovalSectionProps): ReactElement {
+  const { deleteRecord } = useRecordWriter();
+  const setArchived = useSetArchived();
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  const { runAction: toggleArchived } = useAsyncAction(async () => {
+    await setArchived(rabbit, !rabbit.archived);
+    onArchivedChange();
+  });
+
+  const { runAction: deleteRabbit } = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Delete ${rabbit.name}?`,
+      message: `This removes ${rabbit.name}’s logs, reminders, vet records, photos and milestones for everyone. It can’t be undone.`,
+      confirmLabel: 'Delete',
+      confirmationText: rabbit.name,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteRecord('rabbits', rabbit);
+    showToast({ message: `${rabbit.name} deleted` });
+    onDeleted();
+  });
+
+  return (
+    <Section color="error">
+      <ListRow
+        hasDivider={false}
+        icon="archive-outline"
+        title={rabbit.archived ? 'Unarchive' : 'Archive'}
+        subtitle={
+          rabbit.archived
+            ? 'Lists this rabbit again and resumes their reminders.'
+            : 'Hides this rabbit and silences their reminders. The history is kept.'
+        }
+        onPress={toggleArchived}
+      />
+      <ListRow
+        icon="trash-outline"
+        iconColor="error"
+        title="Delete"
+        titleColor="error"
+        subtitle="Removes this rabbit and their whole history."
+        onPress={deleteRabbit}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { pressButton } from '@/dev/testing/interactions';
+import { renderComponent } from '@/dev/testing/render-component';
+
+// 00:30 on 27 March in Berlin, the day before the clocks go forward.
+const VALUE = Date.parse('2027-03-26T23:30:00Z');
+
+async function renderField() {
+  const onChange = jest.fn();
+  await renderComponent(<DateTimeField label="Date" value={VALUE} onChange={onChange} />);
+  return onChange;
+}
+
+function confirmPicker(selection: object) {
+  return fireEventAsync(screen.getByText('Done'), 'confirm', selection);
+}
+
+describe('DateTimeField', () => {
+  it('keeps the wall-clock time when the date crosses a DST transition', async () => {
+    const onChange = await renderField();
+    await pressButton('Date: Mar 27, 2027');
+
+    await confirmPicker({ date: new Date(2027, 2, 29, 23, 59, 59) });
+
+    expect(onChange).toHaveBeenCalledWith(Date.parse('2027-03-29T00:30:00+02:00'));
+  });
+
+  it('keeps the date when the time changes', async () => {
+    const onChange = await renderField();
+    await pressButton('Time: 00:30');
+
+    await confirmPicker({ hours: 18, minutes: 5 });
+
+    expect(onChange).toHaveBeenCalledWith(Date.parse('2027-03-27T18:05:00+01:00'));
+  });
+});
