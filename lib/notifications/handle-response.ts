@@ -1,6 +1,10 @@
+import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
+
+import type { NotificationAction } from '@/constants/notifications';
 import { buildActionFailureNotification } from '@/lib/notifications/action-feedback';
 import { performNotificationAction } from '@/lib/notifications/perform-action';
-import type { NotificationRequest, NotificationResponse } from '@/lib/notifications/types';
+import type { NotificationResponse, OccurrencePayload } from '@/lib/notifications/types';
 import type { Services } from '@/lib/services/services';
 
 type ResponseServices = Pick<
@@ -14,30 +18,40 @@ type ResponseServices = Pick<
   | 'syncEngine'
 >;
 
-async function applyResponse(
+// Android reports one button press to both the background task and the response listener.
+const actionMutex = new Mutex();
+
+async function openToday({ session, links }: ResponseServices, householdId: string): Promise<void> {
+  await session.restoreSession();
+  session.selectHousehold(householdId);
+  links.openUrl('hayloft://today');
+}
+
+async function performActionWithFeedback(
   services: ResponseServices,
-  { action, payload }: NotificationResponse,
-): Promise<NotificationRequest | null> {
-  await services.session.restoreSession();
-  if (action === 'open') {
-    services.session.selectHousehold(payload.householdId);
-    services.links.openUrl('hayloft://today');
-    return null;
-  }
-  return 'dueAt' in payload ? performNotificationAction(services, action, payload) : null;
+  action: NotificationAction,
+  payload: OccurrencePayload,
+): Promise<void> {
+  const { clock, notifications, session } = services;
+  const feedback = await session
+    .restoreSession()
+    .then(() => performNotificationAction(services, action, payload))
+    .catch(() => buildActionFailureNotification('writeFailed', payload.householdId, clock.now()));
+  if (feedback) await notifications.scheduleNotification(feedback);
 }
 
 /** Handles a tap or a button, with the app open or closed. Repeating a response changes nothing. */
 export async function handleNotificationResponse(
   services: ResponseServices,
-  response: NotificationResponse,
+  { id, action, payload }: NotificationResponse,
 ): Promise<void> {
-  const { notifications, notificationReconciler, clock } = services;
   // Android leaves a notification on screen after one of its buttons is pressed.
-  await notifications.dismissNotification(response.id);
-  const feedback = await applyResponse(services, response).catch(() =>
-    buildActionFailureNotification('writeFailed', response.payload.householdId, clock.now()),
-  );
-  if (feedback) await notifications.scheduleNotification(feedback);
-  await notificationReconciler.reconcile();
+  await services.notifications.dismissNotification(id);
+  if (action === 'open') {
+    // The startup screen reports a session that cannot be restored.
+    await openToday(services, payload.householdId).catch(noop);
+  } else if ('dueAt' in payload) {
+    await actionMutex.runExclusive(() => performActionWithFeedback(services, action, payload));
+  }
+  await services.notificationReconciler.reconcile();
 }

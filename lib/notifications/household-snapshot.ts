@@ -1,7 +1,11 @@
+import { isEqual } from 'es-toolkit';
+
 import type { HouseholdSummary, Member } from '@/lib/api/types';
 import { type Formatter, getFormatter } from '@/lib/format/formatter';
+import { formatTimeZone } from '@/lib/household/time-zones';
 import type { OccurrenceKey } from '@/lib/reminders/occurrence-actions';
 import { loadReminderStates, type ReminderState } from '@/lib/reminders/reminder-state';
+import { toWallClock } from '@/lib/reminders/wall-clock';
 import type { Services } from '@/lib/services/services';
 
 /** What notifications and the widget are computed from. */
@@ -16,8 +20,13 @@ export interface HouseholdSnapshot {
   timeZoneNote: string | null;
 }
 
+function describeTimeZone(timeZone: string, deviceTimeZone: string, now: number): string | null {
+  const isSameTime = isEqual(toWallClock(now, timeZone), toWallClock(now, deviceTimeZone));
+  return isSameTime ? null : `${formatTimeZone(timeZone)} time`;
+}
+
 export async function loadHouseholdSnapshot(
-  { syncEngine, locale }: Pick<Services, 'syncEngine' | 'locale'>,
+  { syncEngine, locale, clock }: Pick<Services, 'syncEngine' | 'locale' | 'clock'>,
   household: HouseholdSummary,
 ): Promise<HouseholdSnapshot> {
   const { timeZone, accessExpiresAt } = household;
@@ -32,7 +41,7 @@ export async function loadHouseholdSnapshot(
     reminderStates,
     accessEndsAt: accessExpiresAt ? Date.parse(accessExpiresAt) : Infinity,
     formatter: getFormatter({ ...deviceLocale, timeZone }),
-    timeZoneNote: deviceLocale.timeZone === timeZone ? null : 'household time',
+    timeZoneNote: describeTimeZone(timeZone, deviceLocale.timeZone, clock.now()),
   };
 }
 

@@ -2,7 +2,7 @@ import { isEqual, once } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '@/lib/api/types';
-import { loadAccountSnapshot } from '@/lib/notifications/account-snapshot';
+import { type AccountSnapshot, loadAccountSnapshot } from '@/lib/notifications/account-snapshot';
 import {
   announceUrgentLogs,
   clearUrgentLogHistory,
@@ -74,23 +74,26 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
     await clearUrgentLogHistory(storage);
   }
 
-  async function applyAccount(account: Account): Promise<void> {
-    const snapshot = await loadAccountSnapshot(services, account);
-    const { households } = snapshot;
-    status.setState({
-      hasReminders: households.some(({ reminderStates }) => reminderStates.length > 0),
-    });
-
+  async function updateNotifications(snapshot: AccountSnapshot): Promise<void> {
     // iOS rejects a request that is made without the permission.
-    const isGranted = status.getState().access?.permission === 'granted';
-    await scheduler.applyPlan(
-      isGranted ? planNotifications(snapshot, settings.getState(), clock.now()) : EMPTY_PLAN,
-    );
-    if (isGranted) await announceUrgentLogs(services, snapshot);
+    if (status.getState().access?.permission !== 'granted') return scheduler.applyPlan(EMPTY_PLAN);
+    await scheduler.applyPlan(planNotifications(snapshot, settings.getState(), clock.now()));
+    await announceUrgentLogs(services, snapshot);
+  }
 
+  function updateWidget({ households }: AccountSnapshot): void {
     const currentId = session.store.getState().household?.id;
     const current = households.find(({ household }) => household.id === currentId);
     widget.setTimeline(buildWidgetTimeline(current, clock.now()));
+  }
+
+  async function applyAccount(account: Account): Promise<void> {
+    const snapshot = await loadAccountSnapshot(services, account);
+    const hasReminders = snapshot.households.some(
+      ({ reminderStates }) => reminderStates.length > 0,
+    );
+    status.setState({ hasReminders });
+    await updateNotifications(snapshot).finally(() => updateWidget(snapshot));
   }
 
   async function reconcile(): Promise<void> {

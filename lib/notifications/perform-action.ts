@@ -10,8 +10,8 @@ import {
   loadHouseholdSnapshot,
 } from '@/lib/notifications/household-snapshot';
 import type {
-  DoseWarningPayload,
   NotificationRequest,
+  OccurrencePayload,
   ReminderPayload,
 } from '@/lib/notifications/types';
 import { canCreateRecord } from '@/lib/permissions/permissions';
@@ -27,8 +27,6 @@ import type { SnoozeOption } from '@/lib/reminders/snooze';
 import type { Services } from '@/lib/services/services';
 
 const SNOOZE_OPTIONS_BY_ACTION = { snooze15min: '15min', snooze1h: '1h' } as const;
-
-type OccurrencePayload = ReminderPayload | DoseWarningPayload;
 
 interface ActionContext extends ReminderContext {
   userId: string;

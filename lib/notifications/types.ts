@@ -19,9 +19,10 @@ export interface DoseWarningPayload extends OccurrenceKey {
   warningKinds: DoseWarning['kind'][];
 }
 
+export type OccurrencePayload = ReminderPayload | DoseWarningPayload;
+
 export type NotificationPayload =
-  | ReminderPayload
-  | DoseWarningPayload
+  | OccurrencePayload
   | { kind: 'urgentLog'; householdId: string; logId: string }
   | { kind: 'actionFailure'; householdId: string }
   | { kind: 'scheduleEnd'; householdId: string };

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
 import { runBackgroundAction, runBackgroundSync } from '@/lib/background/background-work';
-import { consumeNativeResponse } from '@/lib/services/device/notification-service';
+import { consumeNativeResponse } from '@/lib/services/device/notification-mapping';
 import type { Services } from '@/lib/services/services';
 
 const SYNC_TASK_NAME = 'background-sync';

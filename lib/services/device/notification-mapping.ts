@@ -66,10 +66,12 @@ function readData(
   return content.data ?? JSON.parse(content.dataString ?? '{}');
 }
 
-export function parseNativeResponse({
+/** Parses a response and clears the library's copy of it, which a later subscriber would replay. */
+export function consumeNativeResponse({
   notification,
   actionIdentifier,
 }: Notifications.NotificationResponse): NotificationResponse | null {
+  Notifications.clearLastNotificationResponse();
   const summary = parseNativeRequest(notification.request);
   const isTap = actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER;
   return (

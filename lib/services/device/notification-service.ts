@@ -9,8 +9,8 @@ import { NOTIFICATION_ACTION_SETS, NOTIFICATION_CHANNELS } from '@/constants/not
 import type { NotificationResponse } from '@/lib/notifications/types';
 import { getAndroidPackageName } from '@/lib/services/device/android-package';
 import {
+  consumeNativeResponse,
   parseNativeRequest,
-  parseNativeResponse,
   toNativeRequest,
 } from '@/lib/services/device/notification-mapping';
 import type {
@@ -68,14 +68,6 @@ async function openExactAlarmSettings(): Promise<void> {
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
     data: `package:${getAndroidPackageName()}`,
   });
-}
-
-/** Parses `nativeResponse` and clears the stored copy, which the next subscriber would replay. */
-export function consumeNativeResponse(
-  nativeResponse: Notifications.NotificationResponse,
-): NotificationResponse | null {
-  Notifications.clearLastNotificationResponse();
-  return parseNativeResponse(nativeResponse);
 }
 
 function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {

@@ -1,0 +1,51 @@
+import * as QuickActions from 'expo-quick-actions';
+import { Platform } from 'react-native';
+
+import { createDeviceShortcutService } from '@/lib/services/device/shortcut-service';
+
+jest.mock('expo-quick-actions', () => ({
+  initial: { id: 'urgent', title: 'Urgent signs', params: { url: 'hayloft://urgent' } },
+  setItems: jest.fn(),
+  addListener: jest.fn(),
+}));
+
+it('sets each shortcut with its URL and the icon of the platform', async () => {
+  const shortcut = {
+    id: 'urgent',
+    title: 'Urgent signs',
+    url: 'hayloft://urgent',
+    iosSymbol: 'cross.case',
+    androidIcon: 'shortcut_urgent',
+  };
+  const expectedIcon = Platform.select({ ios: 'symbol:cross.case', android: 'shortcut_urgent' });
+
+  await createDeviceShortcutService().setShortcuts([shortcut]);
+
+  expect(QuickActions.setItems).toHaveBeenCalledWith([
+    { ...QuickActions.initial, icon: expectedIcon },
+  ]);
+});
+
+it('reports the shortcut that launched the app to the first subscriber only', () => {
+  const service = createDeviceShortcutService();
+  const listener = jest.fn();
+
+  service.subscribeToUrls(listener);
+  service.subscribeToUrls(listener);
+
+  expect(listener.mock.calls).toEqual([['hayloft://urgent']]);
+});
+
+it('reports a shortcut that is chosen while the app runs', () => {
+  const listener = jest.fn();
+  createDeviceShortcutService().subscribeToUrls(listener);
+  const [emitAction] = jest.mocked(QuickActions.addListener).mock.lastCall;
+
+  emitAction({
+    id: 'feeding',
+    title: 'Log feeding',
+    params: { url: 'hayloft://today?logType=feeding' },
+  });
+
+  expect(listener).toHaveBeenLastCalledWith('hayloft://today?logType=feeding');
+});
