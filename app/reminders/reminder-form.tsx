@@ -3,17 +3,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { RecordLoader } from '@/components/navigation/RecordLoader';
 import { DeleteReminderRow } from '@/components/reminders/DeleteReminderRow';
 import { ReminderFields } from '@/components/reminders/ReminderFields';
 import { FormSwitchRow } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { RecordLoader } from '@/components/ui/RecordLoader';
 import { Section } from '@/components/ui/Section';
 import type { ReminderDefaults, ScreenProps } from '@/hooks/navigation/routes';
 import { useRabbits } from '@/hooks/rabbits/useRabbits';
 import { useSaveReminder } from '@/hooks/reminders/useSaveReminder';
 import { useHousehold } from '@/hooks/useHousehold';
-import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import type { Reminder } from '@/lib/api/types';
 import {
@@ -24,20 +24,14 @@ import {
 
 export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactElement {
   const { reminderId, defaults } = route.params ?? {};
-  const remindersQuery = useRecords('reminders');
-  const { query: rabbitsQuery, activeRabbits } = useRabbits();
-  if (reminderId) {
-    return (
-      <RecordLoader query={remindersQuery} recordId={reminderId} title="Reminder">
-        {(reminder) => <ReminderForm reminder={reminder} />}
-      </RecordLoader>
-    );
-  }
-
+  const { query, activeRabbits } = useRabbits();
   const rabbitIds = activeRabbits.length === 1 ? activeRabbits.map((rabbit) => rabbit.id) : [];
-  // A form reads its default values once, so it remounts when the rabbits have loaded.
+  if (!query.data) return <MissingRecordScreen title="Reminder" query={query} />;
+
   return (
-    <ReminderForm key={String(rabbitsQuery.isPending)} defaults={{ rabbitIds, ...defaults }} />
+    <RecordLoader collection="reminders" recordId={reminderId} title="Reminder">
+      {(reminder) => <ReminderForm reminder={reminder} defaults={{ rabbitIds, ...defaults }} />}
+    </RecordLoader>
   );
 }
 

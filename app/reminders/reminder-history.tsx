@@ -1,28 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { HistoryList } from '@/components/reminders/HistoryList';
 import { OccurrenceActionsProvider } from '@/components/reminders/OccurrenceActionsProvider';
 import { ReminderSummary } from '@/components/reminders/ReminderSummary';
 import { IconButton } from '@/components/ui/IconButton';
-import { RecordLoader } from '@/components/ui/RecordLoader';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ScreenProps } from '@/hooks/navigation/routes';
 import { useReminderStates } from '@/hooks/reminders/useReminderStates';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useRecords } from '@/hooks/useRecords';
-import type { Reminder } from '@/lib/api/types';
 
 export function ReminderHistoryScreen({ route }: ScreenProps<'ReminderHistory'>): ReactElement {
   const reminderId = route.params?.reminderId;
-  const remindersQuery = useRecords('reminders');
   return (
     <OccurrenceActionsProvider>
       {reminderId ? (
-        <RecordLoader query={remindersQuery} recordId={reminderId} title="Reminder">
-          {(reminder) => <ReminderDetail reminder={reminder} />}
-        </RecordLoader>
+        <ReminderDetail reminderId={reminderId} />
       ) : (
         <Screen isScrollable={false} header={<StackHeader title="Reminder history" />}>
           <HistoryList />
@@ -32,27 +27,27 @@ export function ReminderHistoryScreen({ route }: ScreenProps<'ReminderHistory'>)
   );
 }
 
-function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
+function ReminderDetail({ reminderId }: { reminderId: string }): ReactElement {
   const { navigate } = useNavigation();
   const { canModify } = usePermissions();
-  const state = useReminderStates().data?.find(
-    (candidate) => candidate.reminder.id === reminder.id,
-  );
-  const editButton = canModify('reminders', reminder) && (
+  const query = useReminderStates();
+  const state = query.data?.find(({ reminder }) => reminder.id === reminderId);
+  if (!state) return <MissingRecordScreen title="Reminder" query={query} />;
+
+  const editButton = canModify('reminders', state.reminder) && (
     <IconButton
       icon="create-outline"
       color="onSurface"
       label="Edit reminder"
-      onPress={() => navigate('ReminderForm', { reminderId: reminder.id })}
+      onPress={() => navigate('ReminderForm', { reminderId })}
     />
   );
-
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title={reminder.title} accessory={editButton} />}
+      header={<StackHeader title={state.reminder.title} accessory={editButton} />}
     >
-      <HistoryList reminderId={reminder.id} header={state && <ReminderSummary state={state} />} />
+      <HistoryList reminderId={reminderId} header={<ReminderSummary state={state} />} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { FormRabbitChips } from '@/components/reminders/FormRabbitChips';
 import { RoutineList } from '@/components/reminders/RoutineList';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -21,12 +22,15 @@ import {
   type RoutinesFormValues,
 } from '@/lib/reminders/routines';
 
+const TITLE = 'Set up a routine';
+
 export function RoutinesScreen({ route }: ScreenProps<'Routines'>): ReactElement {
   const rabbitId = route.params?.rabbitId;
   const { query, activeRabbits } = useRabbits();
   const rabbitIds = rabbitId ? [rabbitId] : activeRabbits.map((rabbit) => rabbit.id);
-  // A form reads its default values once, so it remounts when the rabbits have loaded.
-  return <RoutinesForm key={String(query.isPending)} rabbitIds={rabbitIds} />;
+  if (!query.data) return <MissingRecordScreen title={TITLE} query={query} />;
+
+  return <RoutinesForm rabbitIds={rabbitIds} />;
 }
 
 function RoutinesForm({ rabbitIds }: { rabbitIds: string[] }): ReactElement {
@@ -58,7 +62,7 @@ function RoutinesForm({ rabbitIds }: { rabbitIds: string[] }): ReactElement {
   }
 
   return (
-    <FormScreen form={form} title="Set up a routine" submitLabel="Add" onSubmit={addReminders}>
+    <FormScreen form={form} title={TITLE} submitLabel="Add" onSubmit={addReminders}>
       <Section isPadded color="rabbits">
         <Text>Keep what fits your day. You can change any of these later.</Text>
         <FormRabbitChips />

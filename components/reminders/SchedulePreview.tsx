@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { formatCount } from '@/lib/format/text';
 import { type ReminderFormValues, toReminderFields } from '@/lib/reminders/reminder-form';
-import { scheduleFormSchema } from '@/lib/reminders/schedule-form';
+import { isValidSchedule } from '@/lib/reminders/schedule-form';
 import { previewSchedule } from '@/lib/reminders/schedule-preview';
 
 interface SchedulePreviewProps {
@@ -25,7 +25,7 @@ export function SchedulePreview({ control, reminderId }: SchedulePreviewProps): 
   const state = useReminderStates().data?.find(({ reminder }) => reminder.id === reminderId);
   const { timeZone } = useFormatter();
   const now = useNow();
-  if (!scheduleFormSchema.isValidSync(values)) return null;
+  if (!isValidSchedule(values)) return null;
 
   const fields = toReminderFields(values, timeZone, state?.reminder);
   const { dueTimes, occurrenceCount } = previewSchedule(fields, state, now, timeZone);

@@ -9,15 +9,14 @@ import { generateId } from '@/lib/ids';
 import { type ReminderFormValues, toReminderFields } from '@/lib/reminders/reminder-form';
 import { updateReminder } from '@/lib/reminders/update-reminder';
 
-/** Returns the submit handler of a form that edits `reminder` or creates one from `defaults`. */
+/** Returns the submit handler of a form that edits `original` or creates one from `defaults`. */
 export function useSaveReminder(
-  reminder: Reminder | undefined,
+  original: Reminder | undefined,
   defaults: ReminderDefaults | undefined,
 ): (values: ReminderFormValues) => Promise<void> {
   const context = useReminderContext();
   const { createRecord } = useRecordWriter();
   const showToast = useToast();
-  const [original] = useState(reminder);
   const [newId] = useState(generateId);
 
   return async (values) => {

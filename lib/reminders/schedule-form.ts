@@ -127,3 +127,7 @@ export const scheduleFormSchema: ObjectSchema<ScheduleFormValues> = object({
       return createError({ message: 'None of the chosen days falls between these dates.' });
     }),
 });
+
+export function isValidSchedule(values: ScheduleFormValues): boolean {
+  return scheduleFormSchema.isValidSync(values);
+}

@@ -1,0 +1,129 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  buildRabbit,
+  HOUSEHOLD_ID,
+  OTHER_USER_ID,
+  RABBIT_ID,
+  REMINDER_ID,
+} from '@/dev/testing/factories';
+import { fillField, pressButton, pressControl } from '@/dev/testing/interactions';
+import { buildReminderRecords } from '@/dev/testing/reminder-context';
+import { buildIsoTime } from '@/dev/testing/reminder-state';
+import { renderScreen } from '@/dev/testing/render-screen';
+
+const COURSE = {
+  title: 'Meloxicam',
+  category: 'medication',
+  startAt: buildIsoTime(9, '09:41'),
+  repeat: { kind: 'daily', timesOfDay: ['08:00', '20:00'] },
+  endDate: '2027-01-15',
+  vetRecordId: 'vet-record-id',
+  medicationId: 'medication-id',
+};
+
+function renderNewForm(defaults?: object) {
+  return renderScreen('ReminderForm', {
+    params: { defaults },
+    records: { rabbits: [buildRabbit()] },
+  });
+}
+
+function renderEditForm() {
+  return renderScreen('ReminderForm', {
+    params: { reminderId: REMINDER_ID },
+    records: buildReminderRecords(),
+  });
+}
+
+async function listSavedReminders({ services }) {
+  await screen.findByRole('status');
+  return services.syncEngine.listRecords(HOUSEHOLD_ID, 'reminders');
+}
+
+describe('Reminder form', () => {
+  it('creates a twice-daily reminder with an assignee for the only rabbit', async () => {
+    const app = await renderNewForm();
+
+    await fillField('Title', ' Eye drops ');
+    await pressControl('radio', 'Medication');
+    await pressButton('Add another time');
+    await pressControl('radio', 'Sam');
+    await pressButton('Save');
+
+    expect(await listSavedReminders(app)).toMatchObject([
+      {
+        title: 'Eye drops',
+        category: 'medication',
+        rabbitIds: [RABBIT_ID],
+        startAt: buildIsoTime(9, '10:00'),
+        repeat: { kind: 'daily', timesOfDay: ['10:00', '22:00'] },
+        assigneeId: OTHER_USER_ID,
+      },
+    ]);
+  });
+
+  it('asks for a category', async () => {
+    await renderNewForm();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
+  });
+
+  it('refuses a weekly repeat without a day', async () => {
+    await renderNewForm(COURSE);
+
+    await pressControl('radio', 'Weekly');
+    await pressControl('checkbox', 'Saturday');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
+  it('previews the next due times and the length of a course', async () => {
+    await renderNewForm(COURSE);
+
+    expect(await screen.findByLabelText('Next due')).toHaveTextContent(
+      /13 doses in all.*Today, 20:00.*Tomorrow, 08:00.*Tomorrow, 20:00/,
+    );
+  });
+
+  it('updates the preview as the repeat changes', async () => {
+    await renderNewForm();
+
+    await pressControl('radio', 'Every few days');
+
+    expect(
+      within(screen.getByLabelText('Next due')).getByText('Mon, Jan 11, 10:00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the links of a course prefilled from a vet record', async () => {
+    const app = await renderNewForm(COURSE);
+
+    await pressButton('Save');
+
+    expect(await listSavedReminders(app)).toMatchObject([
+      { vetRecordId: 'vet-record-id', medicationId: 'medication-id' },
+    ]);
+  });
+
+  it('pauses a reminder', async () => {
+    const app = await renderEditForm();
+
+    await pressControl('switch', /Paused/);
+    await pressButton('Save');
+
+    expect(await listSavedReminders(app)).toMatchObject([{ paused: true }]);
+  });
+
+  it('deletes a reminder after confirmation', async () => {
+    const app = await renderEditForm();
+
+    await pressButton('Delete reminder');
+    await pressButton('Delete');
+
+    expect(await listSavedReminders(app)).toEqual([]);
+  });
+});
