@@ -41,7 +41,9 @@ export class HouseholdCache {
     this.manifestKey = `${keyPrefix}manifest`;
   }
 
-  readSnapshot<Result>(read: (snapshot: CacheSnapshot) => Promise<Result> | Result): Promise<Result> {
+  readSnapshot<Result>(
+    read: (snapshot: CacheSnapshot) => Promise<Result> | Result,
+  ): Promise<Result> {
     return this.runExclusive((manifest) => read({ manifest, nodes: this.nodes }));
   }
 
@@ -56,8 +58,14 @@ export class HouseholdCache {
   }
 
   /** Resolves to false, storing nothing, when the cache was erased or found corrupt meanwhile. */
-  applyPage(page: ChangeSet, { previousCursor, cursor, completedAt }: PullProgress): Promise<boolean> {
-    const progress = completedAt === undefined ? { cursor } : { cursor, lastSyncedAt: completedAt, deletedParentIds: [] };
+  applyPage(
+    page: ChangeSet,
+    { previousCursor, cursor, completedAt }: PullProgress,
+  ): Promise<boolean> {
+    const progress =
+      completedAt === undefined
+        ? { cursor }
+        : { cursor, lastSyncedAt: completedAt, deletedParentIds: [] };
     return this.runExclusive(async (manifest) => {
       if (this.isCorrupt && previousCursor === null) {
         await this.removeValues();
@@ -71,8 +79,12 @@ export class HouseholdCache {
     return this.mutex.runExclusive(() => this.removeValues());
   }
 
-  private runExclusive<Result>(operate: (manifest: Manifest) => Promise<Result> | Result): Promise<Result> {
-    return this.mutex.runExclusive(async () => operate(this.manifest ?? (await this.loadManifest())));
+  private runExclusive<Result>(
+    operate: (manifest: Manifest) => Promise<Result> | Result,
+  ): Promise<Result> {
+    return this.mutex.runExclusive(async () =>
+      operate(this.manifest ?? (await this.loadManifest())),
+    );
   }
 
   private async loadManifest(): Promise<Manifest> {
@@ -85,7 +97,11 @@ export class HouseholdCache {
     return this.setManifest(isUsable ? storedManifest : EMPTY_MANIFEST);
   }
 
-  private async commitChanges(previous: Manifest, changeSet: ChangeSet, progress: Partial<Manifest>): Promise<boolean> {
+  private async commitChanges(
+    previous: Manifest,
+    changeSet: ChangeSet,
+    progress: Partial<Manifest>,
+  ): Promise<boolean> {
     if (this.isCorrupt) return false;
     await this.nodes.removeNodes(previous.obsoleteKeys);
     const snapshot = { manifest: { ...previous, obsoleteKeys: [] }, nodes: this.nodes };
@@ -94,6 +110,8 @@ export class HouseholdCache {
     if (this.isCorrupt) return false;
 
     const nextManifest = { ...manifest, ...progress };
+    // A write that reports a failure may still have been stored, so the manifest is then reloaded.
+    this.manifest = null;
     await this.storage.writeValue(this.manifestKey, nextManifest);
     this.setManifest(nextManifest);
     const hasCascade = manifest.deletedParentIds.length > 0;

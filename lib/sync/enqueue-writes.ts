@@ -1,7 +1,12 @@
 import { omit } from 'es-toolkit';
 
 import type { RecordOf, WritableCollection } from '@/lib/api/collections';
-import { buildCreatedRecord, type Fields, normalizeFields, pickChangedFields } from '@/lib/sync/record-fields';
+import {
+  buildCreatedRecord,
+  type Fields,
+  normalizeFields,
+  pickChangedFields,
+} from '@/lib/sync/record-fields';
 import type { Replica } from '@/lib/sync/replica';
 import type { LocalRecord, RecordWrite, Write } from '@/lib/sync/types';
 import { isRecordWrite } from '@/lib/sync/write-queue';
@@ -12,7 +17,12 @@ interface WriteTarget<Name extends WritableCollection = WritableCollection> {
   collection: Name;
 }
 
-export function buildRecordWrite(kind: RecordWrite['kind'], target: WriteTarget, record: Fields, body: Fields = {}): RecordWrite {
+export function buildRecordWrite(
+  kind: RecordWrite['kind'],
+  target: WriteTarget,
+  record: Fields,
+  body: Fields = {},
+): RecordWrite {
   return { kind, ...target, record: omit(record, ['isPending']), body } as RecordWrite;
 }
 
@@ -27,8 +37,8 @@ export async function enqueueCreate<Name extends WritableCollection>(
   target: WriteTarget<Name>,
   fields: object,
 ): Promise<LocalRecord<RecordOf<Name>>> {
-  // `createdAt` is not corrected, because it is compared with an `at` from the device's clock.
-  const createdAt = toIsoString(replica.clock.now());
+  // A slow clock is not corrected here: its log would then look backdated and raise no alert.
+  const createdAt = toIsoString(Math.min(replica.clock.now(), replica.account.getServerTime()));
   const body = { createdAt, ...normalizeFields(fields), updatedAt: computeUpdatedAt(replica) };
   const record = buildCreatedRecord(target.collection, body, { ...target, userId: replica.userId });
   await replica.queue.enqueueWriteOnce(
@@ -46,21 +56,37 @@ export async function enqueueUpdate<Name extends WritableCollection>(
 ): Promise<LocalRecord<RecordOf<Name>>> {
   const pendingVersions = replica.queue
     .listPendingWrites()
-    .flatMap((write) => (isRecordWrite(write) && write.record.id === record.id ? write.record : []));
+    .flatMap((write) =>
+      isRecordWrite(write) && write.record.id === record.id ? write.record : [],
+    );
   const changedFields = pickChangedFields(record, changes);
-  if (Object.keys(changedFields).length === 0) return { ...record, isPending: pendingVersions.length > 0 };
+  if (Object.keys(changedFields).length === 0)
+    return { ...record, isPending: pendingVersions.length > 0 };
 
-  const body = { ...changedFields, updatedAt: computeUpdatedAt(replica, [record, ...pendingVersions]) };
+  const body = {
+    ...changedFields,
+    updatedAt: computeUpdatedAt(replica, [record, ...pendingVersions]),
+  };
   const updatedRecord = { ...record, ...body, isPending: true };
   await replica.queue.enqueueWrite(buildRecordWrite('update', target, updatedRecord, body));
   return updatedRecord;
 }
 
-export function enqueueArticleNote(replica: Replica, articleId: string, text: string): Promise<void> {
-  const versions = replica.account.listArticleNotes().filter((note) => note.articleId === articleId);
+export function enqueueArticleNote(
+  replica: Replica,
+  articleId: string,
+  text: string,
+): Promise<void> {
+  const versions = replica.account
+    .listArticleNotes()
+    .filter((note) => note.articleId === articleId);
   return replica.queue.replaceWrite(
-    { kind: 'saveArticleNote', note: { articleId, text, updatedAt: computeUpdatedAt(replica, versions) } },
-    (pendingWrite) => pendingWrite.kind === 'saveArticleNote' && pendingWrite.note.articleId === articleId,
+    {
+      kind: 'saveArticleNote',
+      note: { articleId, text, updatedAt: computeUpdatedAt(replica, versions) },
+    },
+    (pendingWrite) =>
+      pendingWrite.kind === 'saveArticleNote' && pendingWrite.note.articleId === articleId,
   );
 }
 

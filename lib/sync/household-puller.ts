@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 
+import { SECOND_MS } from '@/constants/durations';
 import type { ApiClient } from '@/lib/api/api-client';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { SyncPage } from '@/lib/api/types';
@@ -8,6 +9,9 @@ import type { HouseholdCache } from '@/lib/cache/household-cache';
 import { SyncAbortedError } from '@/lib/sync/connection';
 import { collectMissingRecords } from '@/lib/sync/missing-records';
 import type { Replica } from '@/lib/sync/replica';
+
+// A longer request was suspended with the app, and its `serverTime` is too old to measure against.
+const MAX_ROUND_TRIP_MS = 15 * SECOND_MS;
 
 /**
  * A download of the whole history over an existing cache, after a server restore. The cache keeps
@@ -45,10 +49,12 @@ export class HouseholdPuller {
     if (this.redownload?.expiredCursor !== storedCursor) this.redownload = null;
     const cursor = this.redownload ? this.redownload.cursor : storedCursor;
     try {
-      const page = await apiClient.getSyncPage(this.householdId, cursor);
-      await this.updateAccount(page);
+      const page = await this.fetchPage(apiClient, cursor);
+      await this.updateMembership(page);
       if (!this.replica.account.canAccessHousehold(this.householdId)) return false;
-      await (this.redownload ? this.storeRedownloadPage(page, this.redownload) : this.storePage(page, storedCursor));
+      await (this.redownload
+        ? this.storeRedownloadPage(page, this.redownload)
+        : this.storePage(page, storedCursor));
       return page.hasMore;
     } catch (error) {
       if (hasErrorCode(error, 'cursor_expired') && cursor !== null) {
@@ -61,10 +67,19 @@ export class HouseholdPuller {
     }
   }
 
-  private async updateAccount({ serverTime, changes }: SyncPage): Promise<void> {
-    const { account, clock, userId } = this.replica;
-    // The transfer time makes this a slight underestimate, so stamps never lie in the future.
-    await account.saveClockOffset(Date.parse(serverTime) - clock.now());
+  private async fetchPage(apiClient: ApiClient, cursor: string | null): Promise<SyncPage> {
+    const { account, clock } = this.replica;
+    const requestedAt = clock.now();
+    const page = await apiClient.getSyncPage(this.householdId, cursor);
+    if (clock.now() - requestedAt <= MAX_ROUND_TRIP_MS) {
+      // The transfer time makes this an underestimate, which keeps `updatedAt` out of the future.
+      await account.saveClockOffset(Date.parse(page.serverTime) - clock.now());
+    }
+    return page;
+  }
+
+  private async updateMembership({ changes }: SyncPage): Promise<void> {
+    const { account, userId } = this.replica;
     const [household] = changes.households;
     const member = changes.members.find(({ id }) => id === userId);
     await account.updateHousehold(this.householdId, {
@@ -73,22 +88,40 @@ export class HouseholdPuller {
     });
   }
 
-  private async storePage(page: ChangeSet & { cursor: string | null; hasMore: boolean }, previousCursor: string | null): Promise<void> {
+  private async storePage(
+    page: ChangeSet & { cursor: string | null; hasMore: boolean },
+    previousCursor: string | null,
+  ): Promise<void> {
     const completedAt = page.hasMore ? undefined : this.replica.clock.now();
-    const isStored = await this.cache.applyPage(page, { previousCursor, cursor: page.cursor, completedAt });
-    if (!isStored) throw new SyncAbortedError(`The cache of household ${this.householdId} was invalidated during the pull`);
+    const isStored = await this.cache.applyPage(page, {
+      previousCursor,
+      cursor: page.cursor,
+      completedAt,
+    });
+    if (!isStored)
+      throw new SyncAbortedError(
+        `The cache of household ${this.householdId} was invalidated during the pull`,
+      );
   }
 
   private async storeRedownloadPage(page: SyncPage, redownload: Redownload): Promise<void> {
     const { expiredCursor, receivedIds } = redownload;
-    for (const { id } of [...Object.values(page.changes).flat(), ...page.deletions]) receivedIds.add(id);
+    for (const { id } of [...Object.values(page.changes).flat(), ...page.deletions])
+      receivedIds.add(id);
 
     if (page.hasMore) {
       await this.storePage({ ...page, cursor: expiredCursor }, expiredCursor);
       redownload.cursor = page.cursor;
     } else {
-      const missingRecords = await collectMissingRecords(this.replica, this.householdId, receivedIds);
-      await this.storePage({ ...page, deletions: [...page.deletions, ...missingRecords] }, expiredCursor);
+      const missingRecords = await collectMissingRecords(
+        this.replica,
+        this.householdId,
+        receivedIds,
+      );
+      await this.storePage(
+        { ...page, deletions: [...page.deletions, ...missingRecords] },
+        expiredCursor,
+      );
       this.redownload = null;
     }
   }
