@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { HOUR_MS } from '@/constants/durations';
 import type { FakeNotificationService } from '@/dev/fakes/fake-notification-service';
 
 type NotificationAccess = Pick<
@@ -31,6 +32,14 @@ export async function waitForScheduledNotification(page: Page, title: string, du
   await expect
     .poll(async () => Math.min(...(await listTriggerTimes(page, title))))
     .toBeLessThanOrEqual(now + durationMs);
+}
+
+/** Advances the clock by an hour, within which the notification must be due, and returns its card. */
+export async function advanceToNotification(page: Page, title: string) {
+  await waitForScheduledNotification(page, title, HOUR_MS);
+  await page.clock.fastForward(HOUR_MS);
+  await expect(getNotification(page, title)).toBeVisible();
+  return getNotification(page, title);
 }
 
 /** Simulates a change in the system settings, followed by a return to the open app. */

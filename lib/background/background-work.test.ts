@@ -18,7 +18,7 @@ it('sends the completion of a button press that starts a new process', async () 
   ]);
 });
 
-it('extends the schedule in a new process that is offline', async () => {
+it('extends the schedule in a new process that cannot reach the server', async () => {
   const { clock, listScheduled, server, services } = await createNotificationApp();
   clock.advanceTo(buildInstant(12, '07:00'));
   server.isReachable = false;

@@ -3,7 +3,7 @@ import type { NotificationResponse } from '@/lib/notifications/types';
 import type { Services } from '@/lib/services/services';
 import type { SyncResult } from '@/lib/sync/types';
 
-/** Syncs a closed app, then extends its notifications and widget, which also works offline. */
+/** Syncs a closed app, then extends its notifications and widget, even if the sync failed. */
 export async function runBackgroundSync({
   session,
   syncEngine,

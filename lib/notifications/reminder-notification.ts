@@ -20,7 +20,7 @@ export function getReminderNotificationId({ state, dueAt, remindAt }: HouseholdO
   return `reminder:${state.reminder.id}:${dueAt}:${remindAt}`;
 }
 
-/** Returns null for a recipient with one household, who needs no reminder of its name. */
+/** Returns the household's name, or null if it is the recipient's only household. */
 export function getHouseholdLabel(
   { household }: HouseholdSnapshot,
   recipient: Recipient,

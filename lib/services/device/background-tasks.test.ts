@@ -1,10 +1,15 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { buildNotificationRequest } from '@/dev/testing/notification-factories';
 import { runBackgroundAction, runBackgroundSync } from '@/lib/background/background-work';
-import { registerBackgroundTasks } from '@/lib/services/device/background-tasks';
+import {
+  NOTIFICATION_TASK_NAME,
+  registerBackgroundTasks,
+  SYNC_TASK_NAME,
+} from '@/lib/services/device/background-tasks';
 
 jest.mock('expo-background-task');
 jest.mock('expo-notifications', () => jest.requireActual('@/dev/testing/expo-notifications-mock'));
@@ -13,9 +18,7 @@ jest.mock('@/lib/background/background-work');
 
 const services = {};
 
-/** Runs the task whose name was passed to `registerTaskAsync`. */
-function runTask(registerTaskAsync, data) {
-  const [taskName] = jest.mocked(registerTaskAsync).mock.lastCall;
+function runTask(taskName, data) {
   const [, executeTask] = jest.mocked(defineTask).mock.calls.find(([name]) => name === taskName);
   return executeTask({ data });
 }
@@ -25,20 +28,32 @@ beforeEach(() => {
   registerBackgroundTasks(services);
 });
 
+it('registers the periodic sync', () => {
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(SYNC_TASK_NAME, {
+    minimumInterval: 15,
+  });
+});
+
+it('registers the notification task on Android only', () => {
+  const expectedCalls = Platform.select({ android: [[NOTIFICATION_TASK_NAME]], ios: [] });
+
+  expect(jest.mocked(Notifications.registerTaskAsync).mock.calls).toEqual(expectedCalls);
+});
+
 it.each([
   [true, BackgroundTask.BackgroundTaskResult.Success],
   [false, BackgroundTask.BackgroundTaskResult.Failed],
 ])('reports isSynced %s as the task result %s', async (isSynced, expectedResult) => {
   jest.mocked(runBackgroundSync).mockResolvedValue({ isSynced });
 
-  expect(await runTask(BackgroundTask.registerTaskAsync)).toBe(expectedResult);
+  expect(await runTask(SYNC_TASK_NAME)).toBe(expectedResult);
 });
 
 it('reads the payload of a button press from dataString', async () => {
   const { id, payload } = buildNotificationRequest();
   const request = { identifier: id, content: { dataString: JSON.stringify({ payload }) } };
 
-  await runTask(Notifications.registerTaskAsync, {
+  await runTask(NOTIFICATION_TASK_NAME, {
     actionIdentifier: 'snooze1h',
     notification: { request },
   });
@@ -47,7 +62,7 @@ it('reads the payload of a button press from dataString', async () => {
 });
 
 it('ignores a task payload that is not a response', async () => {
-  await runTask(Notifications.registerTaskAsync, { notification: null, data: {} });
+  await runTask(NOTIFICATION_TASK_NAME, { notification: null, data: {} });
 
   expect(runBackgroundAction).not.toHaveBeenCalled();
 });

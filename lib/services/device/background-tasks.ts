@@ -1,13 +1,14 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { runBackgroundAction, runBackgroundSync } from '@/lib/background/background-work';
 import { consumeNativeResponse } from '@/lib/services/device/notification-mapping';
 import type { Services } from '@/lib/services/services';
 
-const SYNC_TASK_NAME = 'background-sync';
-const NOTIFICATION_TASK_NAME = 'notification-action';
+export const SYNC_TASK_NAME = 'background-sync';
+export const NOTIFICATION_TASK_NAME = 'notification-action';
 
 // The shortest interval that Android accepts. Both systems treat it as a lower bound.
 const SYNC_INTERVAL_MINUTES = 15;
@@ -27,5 +28,6 @@ export function registerBackgroundTasks(services: Services): void {
   });
 
   void BackgroundTask.registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES });
-  void Notifications.registerTaskAsync(NOTIFICATION_TASK_NAME);
+  // iOS runs this task only for remote notifications, and rejects it without that background mode.
+  if (Platform.OS === 'android') void Notifications.registerTaskAsync(NOTIFICATION_TASK_NAME);
 }
