@@ -31,14 +31,14 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
     try:
         image = Image.open(stream, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
-            raise TooManyPixelsError
+            raise Image.DecompressionBombError(f"Image size is {image.size}")
         # Only a full decode detects truncation. verify() accepts half of a JPEG.
         image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    # Pillow reports a malformed chunk or EXIF block as SyntaxError or ValueError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow's parsers raise many types for malformed input, including IndexError and TypeError.
+    except Exception as error:
         raise ValidationError("Must be a complete JPEG, PNG or WebP image.", "file") from error
 
     rgb_image = _convert_to_rgb(image)

@@ -11,6 +11,8 @@ from hayloft.media.storage import Variant
 
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
 
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+
 
 def allow_image_upload() -> None:
     """Raise this request's body limit. Register it with a blueprint's before_request."""

@@ -16,6 +16,8 @@ from PIL import Image
 
 from hayloft.media.images import create_thumbnail, encode_jpeg
 
+UUID_GLOB = "-".join("[0-9a-f]" * length for length in (8, 4, 4, 4, 12))
+
 
 class Variant(StrEnum):
     FULL = "full"
@@ -30,12 +32,16 @@ def get_household_directory(household_id: UUID) -> Path:
     return get_media_directory() / str(household_id)
 
 
+def list_stored_household_ids() -> list[UUID]:
+    return [UUID(path.name) for path in get_media_directory().glob(UUID_GLOB)]
+
+
 def get_image_path(household_id: UUID, key: UUID, variant: Variant = Variant.FULL) -> Path:
     return get_household_directory(household_id) / f"{key}.{variant}.jpg"
 
 
 def find_image_path(household_ids: Iterable[UUID], key: UUID, variant: Variant) -> Path | None:
-    """Return the earliest upload of `key`, so that reusing it in another household hides nothing."""
+    """Return the earliest upload of `key`, so that a reuse in another household cannot mask it."""
     paths = (get_image_path(household_id, key, variant) for household_id in household_ids)
     return min(filter(Path.exists, paths), key=lambda path: path.stat().st_mtime_ns, default=None)
 

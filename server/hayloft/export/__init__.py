@@ -1,0 +1,1 @@
+"""A household's data as a ZIP archive."""
