@@ -6,12 +6,16 @@ override any default.
 
 import orjson
 
+APP_REDIRECT_URI = "hayloft://auth"
+
 DEFAULT_CONFIG: dict[str, object] = {
     # Upload routes raise this limit per request.
     "MAX_CONTENT_LENGTH": 1024 * 1024,
+    "SYNC_PAGE_SIZE": 2000,
+    "OCR_TIMEOUT_SECONDS": 45,
     "CORS_ORIGINS": [],
     "CORS_MAX_AGE": 3600,
-    "OAUTH_REDIRECT_URIS": ["hayloft://auth"],
+    "OAUTH_REDIRECT_URIS": [APP_REDIRECT_URI],
     "SQLALCHEMY_ENGINE_OPTIONS": {
         "pool_pre_ping": True,
         # Keeps users' text and password hashes out of logged exceptions.

@@ -1,0 +1,1 @@
+"""Text recognition for photographed vet documents."""
