@@ -8,6 +8,7 @@ from uuid import uuid4
 from flask import Flask
 from flask_migrate import upgrade
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from sqlalchemy.exc import OperationalError
 
 from hayloft.database import parse_database_url
 
@@ -49,9 +50,18 @@ def create_temporary_database() -> Iterator[str]:
 
 def _connect_to_server(database_url: str) -> Connection:
     maintenance_url = parse_database_url(database_url).set(database="postgres")
-    return create_engine(
+    engine = create_engine(
         maintenance_url,
         isolation_level="AUTOCOMMIT",
         poolclass=NullPool,
         connect_args={"connect_timeout": 5},
-    ).connect()
+    )
+    try:
+        return engine.connect()
+    except OperationalError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(
+            f"Cannot reach PostgreSQL at {make_url(database_url)}: {cause}\n"
+            "Start PostgreSQL, or set DATABASE_URL to its address, such as "
+            "postgresql://user:password@localhost:5432/hayloft_dev"
+        ) from None

@@ -10,3 +10,9 @@ def get_current_time() -> datetime:
 def normalize_instant(instant: datetime) -> datetime:
     """Convert to UTC and truncate to milliseconds, so that the app can name the same instant."""
     return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
+
+
+def cap_at_current_time(instant: datetime | None) -> datetime:
+    """Return a client's timestamp, or the current time if it is missing or in the future."""
+    now = get_current_time()
+    return min(instant or now, now)

@@ -2,6 +2,7 @@
 
 from alembic import context
 
+import hayloft.reminder_mail.models  # noqa: F401  # Otherwise imported only by Celery tasks.
 from hayloft.extensions import db
 
 with db.engine.connect() as connection:

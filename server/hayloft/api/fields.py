@@ -86,8 +86,31 @@ class TimeZone(fields.String):
         super().__init__(validate=_validate_time_zone, metadata=metadata, **kwargs)
 
 
+class List(fields.List[Any]):
+    """A bounded list. Its length is checked first, so that a huge list is refused quickly."""
+
+    def __init__(
+        self,
+        item: fields.Field[Any],
+        *,
+        max_items: int,
+        min_items: int | None = None,
+        **kwargs: Any,
+    ) -> None:
+        self._validate_length = validate.Length(min=min_items, max=max_items)
+        super().__init__(item, validate=self._validate_length, **kwargs)
+
+    def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self._validate_length(value)
+        return super()._deserialize(value, *args, **kwargs)
+
+
 class Document(fields.Nested):
     """A nested object that is validated and then kept in its JSON form, for a JSONB column."""
+
+    def _serialize(self, value: object, *_args: Any, **_kwargs: Any) -> object:
+        return value
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> object:
         return self.schema.dump(super()._deserialize(*args, **kwargs))

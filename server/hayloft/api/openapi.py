@@ -5,10 +5,13 @@ from typing import Any
 
 import flask_smorest
 from apispec import BasePlugin
+from apispec.ext.marshmallow import MarshmallowPlugin
+from apispec.ext.marshmallow.openapi import OpenAPIConverter
 from flask import Flask
+from marshmallow import Schema
 
 from hayloft.api.errors import ErrorSchema
-from hayloft.api.schemas import to_camel_case
+from hayloft.api.schemas import OneOfSchema, to_camel_case
 
 BODY_ERRORS = (
     HTTPStatus.BAD_REQUEST,
@@ -19,6 +22,24 @@ BODY_ERRORS = (
 
 class Api(flask_smorest.Api):
     ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]  # Inferred as the library's schema.
+
+
+class OneOfConverter(OpenAPIConverter):
+    def schema2jsonschema(self, schema: Schema) -> dict[str, Any]:
+        if not isinstance(schema, OneOfSchema):
+            return dict(super().schema2jsonschema(schema))
+        references = {
+            name: self.resolve_nested_schema(variant) for name, variant in schema.variants.items()
+        }
+        mapping = {name: reference["$ref"] for name, reference in references.items()}
+        return {
+            "oneOf": list(references.values()),
+            "discriminator": {"propertyName": "type", "mapping": mapping},
+        }
+
+
+class SchemaPlugin(MarshmallowPlugin):
+    Converter = OneOfConverter
 
 
 class OperationDefaultsPlugin(BasePlugin):
@@ -45,6 +66,7 @@ def create_api(app: Flask) -> Api:
             "version": "1",
             "openapi_version": "3.1.0",
             "security": [{"sessionToken": []}],
+            "marshmallow_plugin": SchemaPlugin(),
             "extra_plugins": [OperationDefaultsPlugin()],
         },
     )

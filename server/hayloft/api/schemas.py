@@ -1,8 +1,8 @@
 """Base schemas. Attributes are snake_case in Python and camelCase in JSON."""
 
-from typing import Any
+from typing import Any, ClassVar
 
-from marshmallow import Schema, fields
+from marshmallow import Schema, ValidationError, fields
 
 
 def to_camel_case(name: str) -> str:
@@ -21,3 +21,15 @@ class ResponseSchema(BaseSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+
+class OneOfSchema(Schema):
+    """Loads, and is documented as, a union of schemas that the `type` field discriminates."""
+
+    variants: ClassVar[dict[str, Schema]]
+
+    def load(self, data: Any, **kwargs: Any) -> Any:  # noqa: ANN401  # Schema.load's signature.
+        variant = self.variants.get(str(data.get("type")))
+        if variant is None:
+            raise ValidationError({"type": [f"Must be one of: {', '.join(self.variants)}."]})
+        return variant.load(data, **kwargs)

@@ -1,0 +1,1 @@
+"""Records that close an urgent alert."""

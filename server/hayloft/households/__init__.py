@@ -1,0 +1,1 @@
+"""Households, and the access checks of every household route."""

@@ -1,0 +1,1 @@
+"""Single-use invite codes."""

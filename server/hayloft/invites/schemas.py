@@ -1,0 +1,44 @@
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate, validates_schema
+
+from hayloft.api.fields import MAX_LABEL_LENGTH, Choice, Instant, Text
+from hayloft.api.schemas import BaseSchema
+from hayloft.clock import get_current_time
+from hayloft.households.models import Role
+from hayloft.invites.models import InviteStatus
+from hayloft.members.schemas import validate_access_expiry
+from hayloft.records.schemas import SyncedSchema
+
+
+class InviteFields(BaseSchema):
+    role = Choice(Role, required=True)
+    access_expires_at = Instant(allow_none=True)
+
+
+class InviteSchema(SyncedSchema, InviteFields):
+    code = fields.String()
+    status = Choice(InviteStatus)
+    expires_at = Instant()
+    created_by = fields.UUID(allow_none=True)
+    used_by = fields.UUID(allow_none=True)
+
+
+class InviteCreateSchema(InviteFields):
+    email = Text(
+        max_length=254,
+        validate=validate.Email(),
+        allow_none=True,
+        metadata={"description": "An address to mail the code to.", "format": "email"},
+    )
+
+    @validates_schema
+    def validate_access_expires_at(self, invite: dict[str, Any], **_kwargs: Any) -> None:
+        access_expires_at = invite.get("access_expires_at")
+        validate_access_expiry(invite["role"], access_expires_at)
+        if access_expires_at and access_expires_at <= get_current_time():
+            raise ValidationError("Must be in the future.", "accessExpiresAt")
+
+
+class JoinRequestSchema(BaseSchema):
+    code = Text(max_length=MAX_LABEL_LENGTH, required=True)

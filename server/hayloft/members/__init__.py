@@ -1,0 +1,1 @@
+"""Roles, removal, leaving and time-limited access."""

@@ -1,0 +1,1 @@
+"""The create, update and delete rules that all record collections share."""

@@ -1,0 +1,1 @@
+"""The incremental download of a household's changes."""
