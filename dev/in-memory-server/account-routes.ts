@@ -70,7 +70,12 @@ function saveArticleNote({
   const storedNote = user.articleNotes.get(articleId);
   const updatedAt = capTimestamp(body.updatedAt, now);
   if (!storedNote || !isSuperseded(updatedAt, storedNote)) {
-    user.articleNotes.set(articleId, { articleId, text: String(body.text), updatedAt });
+    user.articleNotes.set(articleId, {
+      userId: user.account.id,
+      articleId,
+      text: String(body.text),
+      updatedAt,
+    });
   }
   return { status: 200, body: user.articleNotes.get(articleId) };
 }

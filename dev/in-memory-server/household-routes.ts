@@ -24,6 +24,7 @@ export function addHousehold(
   state.households.set(fields.id, household);
   household.saveRecord('households', {
     ...fields,
+    householdId: fields.id,
     createdBy: owner.account.id,
     createdAt: now,
     updatedAt: now,

@@ -3,13 +3,13 @@ import { sortBy } from 'es-toolkit';
 import { HttpError } from '@/dev/in-memory-server/http';
 import type { Collection, RecordOf } from '@/lib/api/collections';
 import type { Household, SyncPage } from '@/lib/api/types';
-import type { AnyRecord } from '@/lib/cache/entries';
+import type { RecordIdentity } from '@/lib/cache/entries';
 import { ALL_COLLECTIONS } from '@/lib/cache/tables';
 
 interface Row {
   collection: Collection;
   revision: number;
-  record: AnyRecord;
+  record: RecordIdentity;
   isDeleted: boolean;
 }
 
@@ -60,7 +60,7 @@ export class HouseholdState {
     return record;
   }
 
-  deleteRecord(collection: Collection, record: AnyRecord): void {
+  deleteRecord(collection: Collection, record: RecordIdentity): void {
     this.getTable(collection).set(record.id, {
       collection,
       record,

@@ -1,11 +1,8 @@
 import { DAY_MS } from '@/constants/durations';
 import type { HouseholdState } from '@/dev/in-memory-server/household-state';
-import { HttpError, type ServerResponse } from '@/dev/in-memory-server/http';
-import {
-  applyScheduleChange,
-  deriveReminderFields,
-  listEvents,
-} from '@/dev/in-memory-server/reminders';
+import type { ServerResponse } from '@/dev/in-memory-server/http';
+import { deleteWithChildren, resolveReferences } from '@/dev/in-memory-server/references';
+import { applyScheduleChange, deriveReminderFields } from '@/dev/in-memory-server/reminders';
 import {
   capTimestamp,
   findMembership,
@@ -26,13 +23,6 @@ import { buildCreatedRecord, type Fields } from '@/lib/sync/record-fields';
 import { toIsoString } from '@/lib/time/calendar';
 
 const LATE_WRITE_GRACE_MS = 2 * DAY_MS;
-const RABBIT_CHILD_COLLECTIONS = [
-  'logs',
-  'vetRecords',
-  'photos',
-  'milestones',
-  'alertResolutions',
-] as const;
 
 /** Also admits an expired member's logs and events that were created before the expiry. */
 function requireCreator(context: RouteContext, collection: WritableCollection): Membership {
@@ -45,50 +35,12 @@ function requireCreator(context: RouteContext, collection: WritableCollection): 
   return isAdmitted ? membership : requireMember(context);
 }
 
-function requireReferences(
-  household: HouseholdState,
-  { rabbitId, rabbitIds, reminderId }: Fields,
-): void {
-  const references = { rabbits: [rabbitId, rabbitIds].flat(), reminders: [reminderId] };
-  for (const collection of ['rabbits', 'reminders'] as const) {
-    for (const id of references[collection].filter((value) => typeof value === 'string')) {
-      household.refuseDeletedRecord(collection, id);
-      if (!household.findRecord(collection, id)) throw new HttpError(422, 'validation_failed');
-    }
-  }
-}
-
-function deleteWithChildren(
-  household: HouseholdState,
-  collection: WritableCollection,
-  record: RecordOf<WritableCollection>,
-): void {
-  household.deleteRecord(collection, record);
-  if (collection === 'reminders') {
-    for (const event of listEvents(household, record.id))
-      household.deleteRecord('reminderEvents', event);
-  }
-  if (collection !== 'rabbits') return;
-
-  for (const childCollection of RABBIT_CHILD_COLLECTIONS) {
-    for (const child of household.listRecords(childCollection)) {
-      if (child.rabbitId === record.id) household.deleteRecord(childCollection, child);
-    }
-  }
-  for (const reminder of household.listRecords('reminders')) {
-    const rabbitIds = reminder.rabbitIds.filter((id) => id !== record.id);
-    if (rabbitIds.length === 0) deleteWithChildren(household, 'reminders', reminder);
-    else if (rabbitIds.length < reminder.rabbitIds.length)
-      household.saveRecord('reminders', { ...reminder, rabbitIds });
-  }
-}
-
 function saveAndDerive(
   household: HouseholdState,
   collection: WritableCollection,
   record: RecordOf<WritableCollection>,
 ): RecordOf<WritableCollection> {
-  household.saveRecord(collection, record);
+  household.saveRecord(collection, resolveReferences(household, record));
   if (collection === 'reminders' || collection === 'reminderEvents')
     deriveReminderFields(household);
   return household.requireRecord(collection, record.id);
@@ -102,7 +54,6 @@ function createRecord(context: RouteContext, collection: WritableCollection): Se
   const storedRecord = household.findRecord(collection, String(body.id));
   if (storedRecord) return { status: 200, body: storedRecord };
 
-  requireReferences(household, body);
   const fields = {
     ...body,
     createdAt: capTimestamp(body.createdAt, now),
@@ -128,7 +79,6 @@ function updateRecord(context: RouteContext, collection: WritableCollection): Se
   const updatedAt = capTimestamp(body.updatedAt, now);
   if (isSuperseded(updatedAt, storedRecord)) return { status: 200, body: storedRecord };
 
-  requireReferences(household, body);
   let record = { ...storedRecord, ...body, updatedAt };
   if (collection === 'reminders' && !('scheduleEffectiveAt' in body)) {
     record = applyScheduleChange(household, [storedRecord, record] as [Reminder, Reminder], now);
@@ -139,11 +89,14 @@ function updateRecord(context: RouteContext, collection: WritableCollection): Se
 function deleteRecord(context: RouteContext, collection: WritableCollection): ServerResponse {
   const { household, member } = requireMember(context);
   requirePermission(canCreateRecord(member.role, collection));
-  const record = household.findRecord(collection, context.parameters[1] ?? '');
+  const [, id = ''] = context.parameters;
+  const record = household.findRecord(collection, id);
   if (record) {
     requirePermission(canModifyRecord(member, collection, record));
     deleteWithChildren(household, collection, record);
     if (collection === 'reminderEvents') deriveReminderFields(household);
+  } else if (!household.isDeleted(collection, id)) {
+    household.deleteRecord(collection, { id, createdAt: context.now });
   }
   return NO_CONTENT;
 }

@@ -80,11 +80,24 @@ function hasLaterWrite(ledger: Ledger, entry: LedgerEntry, notes?: string | null
   );
 }
 
+function listLaterEntries({ entries }: Ledger, entry: LedgerEntry): LedgerEntry[] {
+  return entries
+    .slice(entries.indexOf(entry) + 1)
+    .filter(({ recordId }) => recordId === entry.recordId);
+}
+
 function classifyUpdate(
   ledger: Ledger,
   entry: LedgerEntry,
   record: AnyRecord | undefined,
 ): string | null {
+  // The engine sends only the delete of a log that was deleted before its edits were sent.
+  if (
+    listLaterEntries(ledger, entry).some(
+      ({ kind, device }) => kind === 'delete' && device === entry.device,
+    )
+  )
+    return 'superseded';
   const edits = ledger.appliedEdits.get(entry.recordId) ?? [];
   if (!edits.some(({ notes }) => notes === entry.notes)) return null;
   if (!record) return ledger.hasDeleteRequest(entry.recordId) ? 'superseded' : null;
@@ -94,14 +107,12 @@ function classifyUpdate(
 }
 
 function classifyDelete(
-  { entries }: Ledger,
+  ledger: Ledger,
   entry: LedgerEntry,
   record: AnyRecord | undefined,
 ): string | null {
   if (!record) return 'applied';
-  const isCreateRetried = entries
-    .slice(entries.indexOf(entry))
-    .some(({ kind, recordId }) => kind === 'create' && recordId === record.id);
+  const isCreateRetried = listLaterEntries(ledger, entry).some(({ kind }) => kind === 'create');
   return isCreateRetried ? 'superseded' : null;
 }
 

@@ -28,7 +28,7 @@ export class SeededRandom {
     return this.drawFraction() < probability;
   }
 
-  drawItem<const Item>(items: readonly [Item, ...Item[]]): Item;
+  drawItem<const Items extends readonly [unknown, ...unknown[]]>(items: Items): Items[number];
   drawItem<Item>(items: readonly Item[]): Item | undefined;
   drawItem<Item>(items: readonly Item[]): Item | undefined {
     return items[this.drawInteger(0, items.length - 1)];

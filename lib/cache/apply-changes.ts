@@ -1,4 +1,4 @@
-import { union, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Collection } from '@/lib/api/collections';
 import { type CacheSnapshot, searchTable } from '@/lib/cache/cache-snapshot';
@@ -12,13 +12,11 @@ export interface ChangeSet {
   deletions: (RecordIdentity & { collection: Collection })[];
 }
 
-/** Reports whether deleting a record of `collection` also deletes other records. */
-export function isParentCollection(collection: Collection): boolean {
-  return collection === 'rabbits' || collection === 'reminders';
-}
-
 // Deletions come first: a member who left and rejoined can be in both lists.
-function listEntryChanges({ collection, includesRecord }: Table, changeSet: ChangeSet): EntryChange[] {
+function listEntryChanges(
+  { collection, includesRecord }: Table,
+  changeSet: ChangeSet,
+): EntryChange[] {
   const removals = changeSet.deletions
     .filter((deletion) => deletion.collection === collection)
     .map((deletion) => ({ sortKey: buildSortKey(collection, deletion), entry: null }));
@@ -30,13 +28,19 @@ function listEntryChanges({ collection, includesRecord }: Table, changeSet: Chan
 }
 
 /** Recomputes the groups of `table.latestTable` that `changes` added to or removed from. */
-async function updateLatestTable(snapshot: CacheSnapshot, table: Table, changes: EntryChange[]): Promise<CacheSnapshot> {
+async function updateLatestTable(
+  snapshot: CacheSnapshot,
+  table: Table,
+  changes: EntryChange[],
+): Promise<CacheSnapshot> {
   if (!table.latestTable) return snapshot;
   const previousEntries = await searchTable(snapshot, table.latestTable);
   const changedKeys = new Set(changes.map((change) => change.sortKey));
   const changedGroups = new Set([
     ...changes.flatMap((change) => change.entry?.group ?? []),
-    ...previousEntries.filter((entry) => changedKeys.has(entry.sortKey)).map((entry) => entry.group),
+    ...previousEntries
+      .filter((entry) => changedKeys.has(entry.sortKey))
+      .map((entry) => entry.group),
   ]);
 
   const latestChanges: EntryChange[] = previousEntries
@@ -66,8 +70,5 @@ export async function applyChanges(
     snapshot = await updateLatestTable(updatedSnapshot, table, changes);
     changedCollections.push(table.collection);
   }
-
-  const parentDeletions = changeSet.deletions.filter(({ collection }) => isParentCollection(collection));
-  const deletedParentIds = union(snapshot.manifest.deletedParentIds, parentDeletions.map(({ id }) => id));
-  return { manifest: { ...snapshot.manifest, deletedParentIds }, changedCollections: uniq(changedCollections) };
+  return { manifest: snapshot.manifest, changedCollections: uniq(changedCollections) };
 }

@@ -54,7 +54,11 @@ export class HouseholdCache {
 
   /** Stores the server's response to a write. A corrupt cache gets it with the next pull. */
   async applyResponse(changeSet: ChangeSet): Promise<void> {
-    await this.runExclusive((manifest) => this.commitChanges(manifest, changeSet, {}));
+    await this.runExclusive((manifest) => {
+      // A response lacks the children's tombstones, and the `createdAt` that the server stored.
+      const deletedIds = [...manifest.deletedIds, ...changeSet.deletions.map(({ id }) => id)];
+      return this.commitChanges(manifest, changeSet, { deletedIds });
+    });
   }
 
   /** Resolves to false, storing nothing, when the cache was erased or found corrupt meanwhile. */
@@ -65,7 +69,7 @@ export class HouseholdCache {
     const progress =
       completedAt === undefined
         ? { cursor }
-        : { cursor, lastSyncedAt: completedAt, deletedParentIds: [] };
+        : { cursor, lastSyncedAt: completedAt, deletedIds: [] };
     return this.runExclusive(async (manifest) => {
       if (this.isCorrupt && previousCursor === null) {
         await this.removeValues();
@@ -114,9 +118,7 @@ export class HouseholdCache {
     this.manifest = null;
     await this.storage.writeValue(this.manifestKey, nextManifest);
     this.setManifest(nextManifest);
-    const hasCascade = manifest.deletedParentIds.length > 0;
-    const collections = hasCascade ? ALL_COLLECTIONS : changedCollections;
-    if (collections.length > 0) this.listener.onRecordsChange(collections);
+    if (changedCollections.length > 0) this.listener.onRecordsChange(changedCollections);
     return true;
   }
 

@@ -15,8 +15,8 @@ export interface Manifest {
   /** Null until a pull has reached its last page. */
   lastSyncedAt: number | null;
   tables: Record<string, TableState>;
-  /** Deleted rabbits and reminders whose children's tombstones may not have been pulled yet. */
-  deletedParentIds: string[];
+  /** Reads hide these records and their children until a complete pull has removed them. */
+  deletedIds: string[];
   /** Nodes that the latest commit replaced. The next commit removes them. */
   obsoleteKeys: string[];
 }
@@ -26,6 +26,6 @@ export const EMPTY_MANIFEST: Manifest = {
   cursor: null,
   lastSyncedAt: null,
   tables: {},
-  deletedParentIds: [],
+  deletedIds: [],
   obsoleteKeys: [],
 };

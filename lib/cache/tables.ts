@@ -14,7 +14,17 @@ export interface Table {
 
 /** Parents precede the records that refer to them. */
 export const WRITABLE_COLLECTIONS = Object.keys(COLLECTION_PATHS) as WritableCollection[];
-export const ALL_COLLECTIONS: Collection[] = ['households', 'members', 'invites', ...WRITABLE_COLLECTIONS];
+export const ALL_COLLECTIONS: Collection[] = [
+  'households',
+  'members',
+  'invites',
+  ...WRITABLE_COLLECTIONS,
+];
+
+/** Reports whether deleting a record of `collection` also deletes other records. */
+export function isParentCollection(collection: Collection): boolean {
+  return collection === 'rabbits' || collection === 'reminders';
+}
 
 function defineTable(collection: Collection): Table {
   return { name: collection, collection, includesRecord: () => true };
@@ -28,8 +38,12 @@ function addLatestTable(table: Table): Table {
   return { ...table, latestTable: { ...table, name: `${table.name}.latest` } };
 }
 
-export const WEIGHT_TABLE = addLatestTable(defineLogTable('weights', (log) => log.type === 'weight'));
-export const CARE_LOG_TABLE = addLatestTable(defineLogTable('careLogs', (log) => log.type !== 'weight'));
+export const WEIGHT_TABLE = addLatestTable(
+  defineLogTable('weights', (log) => log.type === 'weight'),
+);
+export const CARE_LOG_TABLE = addLatestTable(
+  defineLogTable('careLogs', (log) => log.type !== 'weight'),
+);
 /** Holds copies of records that `CARE_LOG_TABLE` also holds. */
 export const URGENT_LOG_TABLE = defineLogTable('urgentLogs', isUrgentLog);
 const REMINDER_EVENT_TABLE = addLatestTable(defineTable('reminderEvents'));

@@ -7,7 +7,7 @@ import {
   HOUSEHOLD_ID,
   RABBIT_ID,
 } from '@/dev/testing/factories';
-import { createOfflineHarness, listIds } from '@/dev/testing/sync-harness';
+import { createOfflineHarness, createSyncHarness, listIds } from '@/dev/testing/sync-harness';
 
 const RECORDS = {
   rabbits: [buildRabbit(), buildRabbit({ id: 'hazel' })],
@@ -19,6 +19,11 @@ const RECORDS = {
     buildReminderEvent({ id: 'shared-event', reminderId: 'shared' }),
   ],
 };
+
+function answerOnlyDeletes({ server }) {
+  server.onRequest = (request) =>
+    request.method === 'DELETE' ? server.handleRequest(request) : null;
+}
 
 async function arrangeRabbitDelete() {
   const harness = await createOfflineHarness(RECORDS);
@@ -55,9 +60,7 @@ describe('a pending rabbit delete', () => {
 
   it('keeps hiding the logs between the acknowledgement and the next pull', async () => {
     const harness = await arrangeRabbitDelete();
-    const { server } = harness;
-    server.onRequest = (request) =>
-      request.method === 'DELETE' ? server.handleRequest(request) : null;
+    answerOnlyDeletes(harness);
 
     await harness.reconnect();
     await harness.restartApp();
@@ -74,5 +77,33 @@ describe('a pending reminder delete', () => {
     await engine.deleteRecord(HOUSEHOLD_ID, 'reminders', buildReminder());
 
     expect(listIds(await engine.listReminderEvents(HOUSEHOLD_ID))).toEqual(['shared-event']);
+  });
+});
+
+describe('a log whose createdAt the server capped', () => {
+  async function arrangeCappedLog() {
+    const harness = await createSyncHarness();
+    harness.clockSkewMs = 500;
+    const log = await harness.createLog({ createdAt: undefined });
+    await harness.engine.syncAll();
+    answerOnlyDeletes(harness);
+    return { harness, log };
+  }
+
+  it('stays listed during a pending edit of its local version', async () => {
+    const { harness, log } = await arrangeCappedLog();
+
+    await harness.engine.updateRecord(HOUSEHOLD_ID, 'logs', log, { notes: 'Timothy' });
+
+    expect(await harness.listLogs()).toMatchObject([{ notes: 'Timothy' }]);
+  });
+
+  it('stays hidden between the acknowledgement of its delete and the next pull', async () => {
+    const { harness, log } = await arrangeCappedLog();
+
+    await harness.engine.deleteRecord(HOUSEHOLD_ID, 'logs', log);
+    await harness.engine.syncAll();
+
+    expect(await harness.listLogs()).toEqual([]);
   });
 });

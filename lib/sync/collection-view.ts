@@ -2,9 +2,17 @@ import { groupBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Collection, RecordOf } from '@/lib/api/collections';
 import type { Reminder } from '@/lib/api/types';
-import { isParentCollection } from '@/lib/cache/apply-changes';
 import { type CacheSnapshot, findEntry, searchTables } from '@/lib/cache/cache-snapshot';
-import { type AnyRecord, buildEntry, buildSortKey, type Entry, type EntryQuery, matchesQuery, parseGroup, takeNewestEntries } from '@/lib/cache/entries';
+import {
+  type AnyRecord,
+  buildEntry,
+  buildSortKey,
+  type Entry,
+  type EntryQuery,
+  matchesQuery,
+  parseGroup,
+  takeNewestEntries,
+} from '@/lib/cache/entries';
 import { getPrimaryTables, type Table } from '@/lib/cache/tables';
 import type { LocalRecord, RecordWrite } from '@/lib/sync/types';
 
@@ -14,23 +22,33 @@ export interface CollectionView<Name extends Collection = Collection> {
   collection: Name;
   /** The result of the pending writes, by record id. Null marks a deleted record. */
   pendingRecords: Map<string, AnyRecord | null>;
-  /** Deleted rabbits and reminders whose children the snapshot can still hold. */
-  deletedParentIds: Set<string>;
+  /** Deleted records of any collection. The snapshot can still hold their children. */
+  deletedIds: Set<string>;
 }
 
-async function findCachedRecord(snapshot: CacheSnapshot, { collection, record }: RecordWrite): Promise<AnyRecord | undefined> {
+async function findCachedRecord(
+  snapshot: CacheSnapshot,
+  { collection, record }: RecordWrite,
+): Promise<AnyRecord | undefined> {
   const table = getPrimaryTables(collection).find(({ includesRecord }) => includesRecord(record));
   return table && (await findEntry(snapshot, table, buildSortKey(collection, record)))?.record;
 }
 
-async function applyPendingWrites(snapshot: CacheSnapshot, writes: RecordWrite[]): Promise<CollectionView['pendingRecords']> {
-  const records: CollectionView['pendingRecords'] = new Map();
+async function applyPendingWrites(
+  snapshot: CacheSnapshot,
+  writes: RecordWrite[],
+): Promise<CollectionView['pendingRecords']> {
+  const records: CollectionView['pendingRecords'] = new Map(
+    snapshot.manifest.deletedIds.map((id) => [id, null]),
+  );
   for (const write of writes) {
     const { id } = write.record;
-    const current = records.has(id) ? records.get(id) : await findCachedRecord(snapshot, write);
-    if (write.kind === 'create') records.set(id, current === undefined ? write.record : current);
-    else if (write.kind === 'update' && current) records.set(id, { ...current, ...write.body });
-    else records.set(id, null);
+    if (write.kind === 'delete' || records.get(id) === null) {
+      records.set(id, null);
+    } else {
+      const record = records.get(id) ?? (await findCachedRecord(snapshot, write)) ?? write.record;
+      records.set(id, write.kind === 'update' ? { ...record, ...write.body } : record);
+    }
   }
   return records;
 }
@@ -40,31 +58,44 @@ export async function openCollectionView<Name extends Collection>(
   writes: RecordWrite[],
   collection: Name,
 ): Promise<CollectionView<Name>> {
-  const parentDeletes = writes.filter((write) => write.kind === 'delete' && isParentCollection(write.collection));
-  const deletedParentIds = new Set([...snapshot.manifest.deletedParentIds, ...parentDeletes.map(({ record }) => record.id)]);
+  const pendingDeletes = writes.filter((write) => write.kind === 'delete');
+  const deletedIds = new Set([
+    ...snapshot.manifest.deletedIds,
+    ...pendingDeletes.map(({ record }) => record.id),
+  ]);
 
   // A reminder is deleted with its last rabbit, and its events with it.
-  if (collection === 'reminderEvents' && deletedParentIds.size > 0) {
-    for (const { record } of await searchView(await openCollectionView(snapshot, writes, 'reminders'))) {
-      if ((record as Reminder).rabbitIds.every((id) => deletedParentIds.has(id))) deletedParentIds.add(record.id);
+  if (collection === 'reminderEvents' && deletedIds.size > 0) {
+    for (const { record } of await searchView(
+      await openCollectionView(snapshot, writes, 'reminders'),
+    )) {
+      if ((record as Reminder).rabbitIds.every((id) => deletedIds.has(id)))
+        deletedIds.add(record.id);
     }
   }
 
-  const pendingRecords = await applyPendingWrites(snapshot, writes.filter((write) => write.collection === collection));
-  return { snapshot, collection, pendingRecords, deletedParentIds };
+  const pendingRecords = await applyPendingWrites(
+    snapshot,
+    writes.filter((write) => write.collection === collection),
+  );
+  return { snapshot, collection, pendingRecords, deletedIds };
 }
 
 /** Returns the entries of `tables` that match `query`, newest first. */
 export async function searchView(
-  { snapshot, collection, pendingRecords, deletedParentIds }: CollectionView,
+  { snapshot, collection, pendingRecords, deletedIds }: CollectionView,
   query: EntryQuery = {},
   tables: Table[] = getPrimaryTables(collection),
 ): Promise<Entry[]> {
   const viewQuery: EntryQuery = {
     ...query,
-    includesGroup: (group) => !deletedParentIds.has(parseGroup(group).parentId) && (query.includesGroup?.(group) ?? true),
+    includesGroup: (group) =>
+      !deletedIds.has(parseGroup(group).parentId) && (query.includesGroup?.(group) ?? true),
   };
-  const cachedEntries = await searchTables(snapshot, tables, { ...viewQuery, excludedIds: pendingRecords });
+  const cachedEntries = await searchTables(snapshot, tables, {
+    ...viewQuery,
+    excludedIds: pendingRecords,
+  });
   const pendingEntries = [...pendingRecords.values()]
     .filter((record) => record !== null)
     .filter((record) => tables.some((table) => table.includesRecord(record)))
@@ -81,7 +112,9 @@ async function searchLatestOfGroup(view: CollectionView, targetGroup: string): P
 
 /** Returns the entries that have the latest `time` of their group, newest first. */
 export async function searchLatestEntries(view: CollectionView): Promise<Entry[]> {
-  const latestTables = getPrimaryTables(view.collection).flatMap((table) => table.latestTable ?? []);
+  const latestTables = getPrimaryTables(view.collection).flatMap(
+    (table) => table.latestTable ?? [],
+  );
   const candidates = await searchView(view, {}, latestTables);
 
   // A pending edit or delete of a group's latest record can uncover an older one.
@@ -101,6 +134,12 @@ export function mergeSearchResults(entries: Entry[]): Entry[] {
   return takeNewestEntries(uniqBy(entries, (entry) => entry.record.id));
 }
 
-export function toLocalRecords<Name extends Collection>(view: CollectionView<Name>, entries: Entry[]): LocalRecord<RecordOf<Name>>[] {
-  return entries.map(({ record }) => ({ ...(record as RecordOf<Name>), isPending: view.pendingRecords.has(record.id) }));
+export function toLocalRecords<Name extends Collection>(
+  view: CollectionView<Name>,
+  entries: Entry[],
+): LocalRecord<RecordOf<Name>>[] {
+  return entries.map(({ record }) => ({
+    ...(record as RecordOf<Name>),
+    isPending: view.pendingRecords.has(record.id),
+  }));
 }

@@ -83,7 +83,12 @@ export function enqueueArticleNote(
   return replica.queue.replaceWrite(
     {
       kind: 'saveArticleNote',
-      note: { articleId, text, updatedAt: computeUpdatedAt(replica, versions) },
+      note: {
+        userId: replica.userId,
+        articleId,
+        text,
+        updatedAt: computeUpdatedAt(replica, versions),
+      },
     },
     (pendingWrite) =>
       pendingWrite.kind === 'saveArticleNote' && pendingWrite.note.articleId === articleId,

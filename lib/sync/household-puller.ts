@@ -7,7 +7,7 @@ import type { SyncPage } from '@/lib/api/types';
 import type { ChangeSet } from '@/lib/cache/apply-changes';
 import type { HouseholdCache } from '@/lib/cache/household-cache';
 import { SyncAbortedError } from '@/lib/sync/connection';
-import { collectMissingRecords } from '@/lib/sync/missing-records';
+import { collectMissingRecords, type ReceivedIds } from '@/lib/sync/missing-records';
 import type { Replica } from '@/lib/sync/replica';
 
 // A longer request was suspended with the app, and its `serverTime` is too old to measure against.
@@ -17,10 +17,9 @@ const MAX_ROUND_TRIP_MS = 15 * SECOND_MS;
  * A download of the whole history over an existing cache, after a server restore. The cache keeps
  * `expiredCursor` until the last page, so a restart begins the download again.
  */
-interface Redownload {
+interface Redownload extends ReceivedIds {
   expiredCursor: string | null;
   cursor: string | null;
-  receivedIds: Set<string>;
 }
 
 /** Downloads one household's changes into its cache. */
@@ -58,7 +57,12 @@ export class HouseholdPuller {
       return page.hasMore;
     } catch (error) {
       if (hasErrorCode(error, 'cursor_expired') && cursor !== null) {
-        this.redownload = { expiredCursor: storedCursor, cursor: null, receivedIds: new Set() };
+        this.redownload = {
+          expiredCursor: storedCursor,
+          cursor: null,
+          recordIds: new Set(),
+          tombstoneIds: new Set(),
+        };
         return true;
       }
       if (!hasErrorCode(error, 'not_a_member')) throw error;
@@ -105,9 +109,9 @@ export class HouseholdPuller {
   }
 
   private async storeRedownloadPage(page: SyncPage, redownload: Redownload): Promise<void> {
-    const { expiredCursor, receivedIds } = redownload;
-    for (const { id } of [...Object.values(page.changes).flat(), ...page.deletions])
-      receivedIds.add(id);
+    const { expiredCursor, recordIds, tombstoneIds } = redownload;
+    for (const { id } of Object.values(page.changes).flat()) recordIds.add(id);
+    for (const { id } of page.deletions) tombstoneIds.add(id);
 
     if (page.hasMore) {
       await this.storePage({ ...page, cursor: expiredCursor }, expiredCursor);
@@ -116,7 +120,7 @@ export class HouseholdPuller {
       const missingRecords = await collectMissingRecords(
         this.replica,
         this.householdId,
-        receivedIds,
+        redownload,
       );
       await this.storePage(
         { ...page, deletions: [...page.deletions, ...missingRecords] },

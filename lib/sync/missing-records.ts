@@ -10,6 +10,12 @@ import { buildRecordWrite } from '@/lib/sync/enqueue-writes';
 import type { Fields } from '@/lib/sync/record-fields';
 import type { Replica } from '@/lib/sync/replica';
 
+/** What a download of the whole history has delivered. */
+export interface ReceivedIds {
+  recordIds: Set<string>;
+  tombstoneIds: Set<string>;
+}
+
 const SERVER_SET_FIELDS = ['householdId', 'authorId', 'byUserId', 'nextDueAt', 'active'];
 
 /** Returns the create body that reproduces `record`. */
@@ -17,27 +23,44 @@ export function buildCreateBody(record: Fields): Fields {
   return omit(record, SERVER_SET_FIELDS);
 }
 
-async function offerResend(replica: Replica, householdId: string, name: Collection, record: AnyRecord): Promise<void> {
+async function offerResend(
+  replica: Replica,
+  householdId: string,
+  name: Collection,
+  record: AnyRecord,
+): Promise<void> {
   const collection = WRITABLE_COLLECTIONS.find((writableName) => writableName === name);
   if (!collection || getAuthorId(record as AuthoredRecord) !== replica.userId) return;
 
-  const write = buildRecordWrite('create', { householdId, collection }, record, buildCreateBody(record));
-  await replica.queue.addRejectedWrite(`missing-${record.id}`, write, { reason: 'missingAfterRestore', message: null });
+  const write = buildRecordWrite(
+    'create',
+    { householdId, collection },
+    record,
+    buildCreateBody(record),
+  );
+  await replica.queue.addRejectedWrite(`missing-${record.id}`, write, {
+    reason: 'missingAfterRestore',
+    message: null,
+  });
 }
 
 /**
  * Finds the cached records that a restored server did not send, and lists the user's own as
  * rejected writes. Returns the deletions that remove all of them from the cache.
  */
-export async function collectMissingRecords(replica: Replica, householdId: string, receivedIds: Set<string>): Promise<ChangeSet['deletions']> {
+export async function collectMissingRecords(
+  replica: Replica,
+  householdId: string,
+  { recordIds, tombstoneIds }: ReceivedIds,
+): Promise<ChangeSet['deletions']> {
   const cache = replica.caches.getCache(householdId);
   const deletions: ChangeSet['deletions'] = [];
   for (const collection of ALL_COLLECTIONS) {
     const entries = await cache.readSnapshot((snapshot) =>
-      searchTables(snapshot, getPrimaryTables(collection), { excludedIds: receivedIds }),
+      searchTables(snapshot, getPrimaryTables(collection), { excludedIds: recordIds }),
     );
     for (const { record } of entries.reverse()) {
-      await offerResend(replica, householdId, collection, record);
+      if (!tombstoneIds.has(record.id)) await offerResend(replica, householdId, collection, record);
       deletions.push({ collection, id: record.id, createdAt: record.createdAt });
     }
   }

@@ -55,6 +55,17 @@ describe('sending', () => {
     ]);
   });
 
+  it('sends only the delete of a log that was undone offline', async () => {
+    const harness = await createOfflineHarness();
+    await harness.engine.deleteRecord(HOUSEHOLD_ID, 'logs', await harness.createLog());
+    const onRequest = jest.spyOn(harness.server, 'onRequest');
+
+    await harness.reconnect();
+
+    const methods = onRequest.mock.calls.map(([request]) => request.method);
+    expect(methods.filter((method) => method !== 'GET')).toEqual(['DELETE']);
+  });
+
   it('sends a write between the pages of a download', async () => {
     const harness = await createSyncHarness();
     harness.server.state.syncPageSize = 1;

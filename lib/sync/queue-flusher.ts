@@ -1,9 +1,19 @@
 import { ApiError } from '@/lib/api/api-error';
 import type { Replica } from '@/lib/sync/replica';
 import { sendWrite } from '@/lib/sync/send-write';
+import type { Write } from '@/lib/sync/types';
 import type { QueueItem, Rejection } from '@/lib/sync/write-queue';
 
 export const MAX_SERVER_ERROR_COUNT = 5;
+
+/** Sending an undone log or event would alert the other members before its delete arrives. */
+function isUndone(write: Write, pendingWrites: Write[]): boolean {
+  if (write.kind !== 'create' && write.kind !== 'update') return false;
+  if (write.collection !== 'logs' && write.collection !== 'reminderEvents') return false;
+  return pendingWrites.some(
+    (other) => other.kind === 'delete' && other.record.id === write.record.id,
+  );
+}
 
 /** Sends the pending writes in order. */
 export class QueueFlusher {
@@ -16,6 +26,10 @@ export class QueueFlusher {
   async flushQueue(): Promise<void> {
     const { queue, outputs } = this.replica;
     for (let item = queue.getNextItem(); item; item = queue.getNextItem()) {
+      if (isUndone(item.write, queue.listPendingWrites())) {
+        await queue.settleItem(item, null);
+        continue;
+      }
       const rejection = await this.sendItem(item);
       await queue.settleItem(item, rejection);
       if (!rejection) outputs.acknowledgements.emit(item.write);

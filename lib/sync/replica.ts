@@ -2,10 +2,9 @@ import { noop } from 'es-toolkit';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { AccountStorage } from '@/lib/cache/account-storage';
-import { isParentCollection } from '@/lib/cache/apply-changes';
 import type { CacheListener } from '@/lib/cache/household-cache';
 import { HouseholdCaches } from '@/lib/cache/household-caches';
-import { ALL_COLLECTIONS } from '@/lib/cache/tables';
+import { ALL_COLLECTIONS, isParentCollection } from '@/lib/cache/tables';
 import type { KeyValueStorage } from '@/lib/services/key-value-storage';
 import { Connection } from '@/lib/sync/connection';
 import { createEventEmitter } from '@/lib/sync/event-emitter';
@@ -39,12 +38,16 @@ export class Replica {
     readonly outputs: SyncOutputs,
   ) {
     this.clock = clock;
-    this.storage = new AccountStorage(storage, userId, (storageError) => this.setState({ storageError }));
+    this.storage = new AccountStorage(storage, userId, (storageError) =>
+      this.setState({ storageError }),
+    );
     this.queue = new WriteQueue(this.storage, clock, (write) => this.publishWrite(write));
     this.account = new LocalAccount(this.storage, this.queue, clock, (changes) =>
       changes.articleNotes ? outputs.articleNoteChanges.emit() : this.publishAccount(),
     );
-    this.caches = new HouseholdCaches(this.storage, (householdId) => this.createCacheListener(householdId));
+    this.caches = new HouseholdCaches(this.storage, (householdId) =>
+      this.createCacheListener(householdId),
+    );
     this.connection = new Connection(apiClient, (state) => this.setState(state));
   }
 
@@ -74,7 +77,9 @@ export class Replica {
   /** Hides the households whose access has ended, and starts erasing their caches. */
   enforceAccessExpiry(): void {
     this.publishAccount();
-    const hasExpiredHousehold = this.account.listHouseholdIds().some((id) => !this.account.canAccessHousehold(id));
+    const hasExpiredHousehold = this.account
+      .listHouseholdIds()
+      .some((id) => !this.account.canAccessHousehold(id));
     // A failure is published as `storageError`, and the next sync erases again.
     if (hasExpiredHousehold) this.eraseInaccessibleCaches().catch(noop);
   }
@@ -119,7 +124,8 @@ export class Replica {
 
   private createCacheListener(householdId: string): CacheListener {
     return {
-      onRecordsChange: (collections) => this.outputs.recordChanges.emit({ householdId, collections }),
+      onRecordsChange: (collections) =>
+        this.outputs.recordChanges.emit({ householdId, collections }),
       onStatusChange: (lastSyncedAt) => {
         const { householdStatuses } = this.outputs.store.getState();
         const status = { lastSyncedAt, isDownloaded: lastSyncedAt !== null };

@@ -173,7 +173,7 @@ export interface RecordWriter {
     householdId: string,
     collection: Name,
     record: RecordOf<Name>,
-    changes: UpdateBodies[Name],
+    changes: Omit<UpdateBodies[Name], 'updatedAt'>,
   ): Promise<LocalRecord<RecordOf<Name>>>;
   deleteRecord<Name extends WritableCollection>(
     householdId: string,
