@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, union
+from sqlalchemy import CompoundSelect, func, select, union
 
 from hayloft.extensions import db
 from hayloft.milestones.models import Milestone
@@ -14,7 +14,7 @@ MEDIA_MODELS = (Rabbit, VetRecord, Photo, Milestone)
 
 
 def list_referenced_keys(household_id: UUID) -> set[UUID]:
-    keys = union(
+    keys: CompoundSelect[UUID | None] = union(
         select(Rabbit.photo_key).where(Rabbit.household_id == household_id),
         select(func.unnest(VetRecord.attachment_keys)).where(
             VetRecord.household_id == household_id
