@@ -2,6 +2,8 @@
 
 import os
 
+from gunicorn.workers.base import Worker
+
 from hayloft.production.socket_limit import MAX_SOCKETS_PER_PROCESS
 
 REQUEST_THREAD_COUNT = 50
@@ -23,3 +25,10 @@ graceful_timeout = 15
 
 # gunicorn's access log would contain invite codes and tokens. The app writes its own.
 accesslog = None
+
+# Signals control the server. The socket's default path is shared by all of a user's servers.
+control_socket_disable = True
+
+
+def post_worker_init(worker: Worker) -> None:
+    worker.log.info("Worker ready (pid: %s)", worker.pid)

@@ -74,7 +74,7 @@ class SignInForm(FlaskForm):
 class RegistrationForm(FlaskForm):
     display_name = StringField(
         "Your name",
-        description="Shown to your household beside what you log.",
+        description="Your household sees this name.",
         filters=[_trim_text],
         validators=[
             DataRequired("Enter your name."),

@@ -9,13 +9,13 @@ from marshmallow import ValidationError, fields
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from hayloft.accounts.authentication import get_current_user_id, require_authentication
-from hayloft.api.blueprint import Blueprint
+from hayloft.accounts.authentication import get_current_user_id
 from hayloft.api.fields import MAX_NOTES_LENGTH, Instant, Text
 from hayloft.api.schemas import BaseSchema, ResponseSchema
 from hayloft.article_notes.models import ArticleNote
-from hayloft.clock import get_current_time
+from hayloft.clock import cap_at_current_time
 from hayloft.extensions import db
+from hayloft.households.blueprint import create_authenticated_blueprint
 
 ARTICLE_ID_PATTERN = re.compile(r"^[A-Za-z0-9_-]{1,64}$")
 ARTICLE_ID_PARAMETER = {
@@ -26,8 +26,7 @@ ARTICLE_ID_PARAMETER = {
 # The server has no list of articles, so this bounds what one user can store.
 MAX_NOTE_COUNT = 200
 
-blueprint = Blueprint("article_notes", __name__, url_prefix="/me/article-notes")
-blueprint.before_request(require_authentication)
+blueprint = create_authenticated_blueprint("article_notes", "/me/article-notes")
 
 
 class ArticleNoteUpdateSchema(BaseSchema):
@@ -55,7 +54,7 @@ def save_article_note(body: dict[str, Any], article_id: str) -> ArticleNote:
     """Save a note unless the stored one has a later `updatedAt`, and return the winner."""
     user_id = get_current_user_id()
     _validate_article_id(user_id, article_id)
-    updated_at = min(body["updated_at"], get_current_time())
+    updated_at = cap_at_current_time(body["updated_at"])
     values = {"text": body["text"], "updated_at": updated_at}
     db.session.execute(
         insert(ArticleNote)

@@ -18,6 +18,7 @@ SCHEDULES = {
     "hayloft.reminder_mail.tasks.send_reminder_mail": timedelta(minutes=1),
     "hayloft.mail.tasks.retry_pending_mail": timedelta(minutes=1),
     "hayloft.jobs.tasks.remove_expired_sitters": crontab(minute=10),
+    "hayloft.jobs.tasks.mark_expired_invites": crontab(minute=15),
     "hayloft.jobs.tasks.delete_expired_credentials": crontab(minute=20),
     "hayloft.media.tasks.remove_orphaned_media": crontab(hour=3, minute=30),
 }

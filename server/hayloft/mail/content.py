@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from flask import render_template
@@ -14,6 +15,7 @@ from hayloft.pages.urls import build_public_url
 class Detail(NamedTuple):
     label: str
     value: str
+    phone: str | None = None
 
 
 class Action(NamedTuple):
@@ -26,6 +28,7 @@ class MailContent:
     subject: str
     heading: str
     introduction: str
+    caution: str | None = None
     code: str | None = None
     details: Sequence[Detail] = ()
     action: Action | None = None
@@ -38,6 +41,11 @@ class MailContent:
 
     def render_html(self) -> str:
         return render_template("mail/message.html", content=self, build_public_url=build_public_url)
+
+
+def build_open_app_action(household_id: UUID) -> Action:
+    url = build_public_url("app_links.show_today_link", household_id=household_id)
+    return Action("Open Hayloft", url)
 
 
 def format_instant(instant: datetime, time_zone: str) -> str:

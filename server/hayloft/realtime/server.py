@@ -3,6 +3,7 @@
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from hayloft.accounts.sessions import authenticate_token
 from hayloft.services import Services
@@ -28,7 +29,11 @@ def init_realtime(app: Flask, services: Services) -> None:
 
 def _handle_connect(auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    identity = authenticate_token(token) if isinstance(token, str) else None
+    try:
+        identity = authenticate_token(token) if isinstance(token, str) else None
+    except SQLAlchemyError as error:
+        # After any other exception the client gets no reply, and so never retries.
+        raise SocketRefusedError("unavailable") from error
     if identity is None:
         raise SocketRefusedError("unauthorized")
     join_room(str(identity.session_id))

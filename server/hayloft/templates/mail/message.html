@@ -13,6 +13,7 @@
         .background { background-color: #1F2A2C !important; }
         .surface { background-color: #2D393B !important; color: #EFE4D6 !important; }
         .section { background-color: #253234 !important; }
+        .caution { background-color: #433720 !important; color: #EBC27E !important; }
         .secondary-text { color: #ADBBBC !important; }
         .primary-text { color: #7FC7C3 !important; }
         .error-text { color: #FF9B8C !important; }
@@ -27,15 +28,18 @@
     <div style="display: none;">{{ content.introduction }}</div>
     <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; font-family: Nunito, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; font-size: 16px; line-height: 1.5; overflow-wrap: break-word;">
       <tr>
-        <td style="border-radius: 16px 16px 0 0; background-color: #152233;">
+        <td class="surface" style="border-radius: 16px 16px 0 0; background-color: #FFFDF8;">
           <img src="{{ build_public_url('static', filename='mail-banner.png') }}" alt="" width="520" style="display: block; width: 100%; border-radius: 16px 16px 0 0;">
         </td>
       </tr>
       <tr>
-        <td class="surface" style="padding: 20px 24px 24px; border-radius: 0 0 16px 16px; background-color: #FFFDF8; color: #1F2A2C;">
+        <td class="surface" style="padding: 16px 24px 24px; border-radius: 0 0 16px 16px; background-color: #FFFDF8; color: #1F2A2C;">
           <p class="primary-text" style="margin: 0; color: #1C6763; font-weight: 800;">Hayloft</p>
           <h1 class="{{ 'error-text' if content.is_urgent }}" style="margin: 0 0 8px; font-size: 26px; font-weight: 800; line-height: 1.2; color: {{ accent_color if content.is_urgent else 'inherit' }};">{{ content.heading }}</h1>
           <p style="margin: 0 0 20px;">{{ content.introduction }}</p>
+          {% if content.caution %}
+            <p class="caution" style="margin: 0 0 4px; padding: 12px 16px; border-left: 4px solid; background-color: #FAEBCB; color: #77500C; font-weight: 700;">{{ content.caution }}</p>
+          {% endif %}
           {% if content.code or content.details %}
             <div class="section {{ accent_class }}-edge" style="margin: 0 0 20px; padding: 2px 16px 14px; border-left: 4px solid {{ accent_color }}; background-color: #F5F0E6;">
               {% if content.code %}
@@ -45,6 +49,9 @@
               {% for detail in content.details %}
                 <p class="secondary-text" style="margin: 12px 0 0; color: #526062; font-size: 13px;">{{ detail.label }}</p>
                 <p style="margin: 0; font-weight: 700; white-space: pre-line;">{{ detail.value }}</p>
+                {% if detail.phone %}
+                  <a class="{{ accent_class }}-text" href="tel:{{ detail.phone | replace(' ', '') }}" style="display: block; color: {{ accent_color }}; font-size: 18px; font-weight: 800;">{{ detail.phone }}</a>
+                {% endif %}
               {% endfor %}
             </div>
           {% endif %}
