@@ -17,7 +17,7 @@ import { planNotifications } from '@/lib/notifications/plan-notifications';
 import type { NotificationPermission } from '@/lib/services/notification-service';
 import type { Services } from '@/lib/services/services';
 import { coalesceCalls } from '@/lib/sync/coalesce-calls';
-import { buildWidgetTimeline, SIGNED_OUT_TIMELINE } from '@/lib/widget/widget-timeline';
+import { WidgetUpdater } from '@/lib/widget/widget-updater';
 
 export interface NotificationAccess {
   permission: NotificationPermission;
@@ -47,6 +47,7 @@ type ReconcilerServices = Pick<
 export function createNotificationReconciler(services: ReconcilerServices): NotificationReconciler {
   const { clock, notifications, session, storage, syncEngine, widget } = services;
   const scheduler = new NotificationScheduler(notifications);
+  const widgetUpdater = new WidgetUpdater(widget);
   const settings = createNotificationSettingsStore(storage);
   const loadSettings = once(() => settings.persist.rehydrate());
   const status = createStore<NotificationStatus>(() => ({
@@ -68,7 +69,7 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
 
   async function clearAccount(): Promise<void> {
     status.setState({ hasReminders: false });
-    widget.setTimeline(SIGNED_OUT_TIMELINE);
+    widgetUpdater.showSignedOut();
     await scheduler.applyPlan(EMPTY_PLAN);
     await settings.setState(DEFAULT_MUTE_SETTINGS);
     await clearUrgentLogHistory(storage);
@@ -84,7 +85,7 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
   function updateWidget({ households }: AccountSnapshot): void {
     const currentId = session.store.getState().household?.id;
     const current = households.find(({ household }) => household.id === currentId);
-    widget.setTimeline(buildWidgetTimeline(current, clock.now()));
+    widgetUpdater.showHousehold(current, clock.now());
   }
 
   async function applyAccount(account: Account): Promise<void> {

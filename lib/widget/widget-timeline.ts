@@ -10,8 +10,8 @@ import {
   formatRabbitNames,
   type TimeTextContext,
 } from '@/lib/reminders/due-text';
+import { getLocalDay, getLocalDayStart } from '@/lib/reminders/schedule';
 import type { WidgetEntry, WidgetRow } from '@/lib/services/widget-service';
-import { getDayRange, toCalendarDate } from '@/lib/time/calendar';
 
 const ROW_COUNT = 3;
 const TIMELINE_DURATION_MS = WEEK_MS;
@@ -51,8 +51,7 @@ function findNextChange(
   items: readonly DueItem[],
   instant: number,
 ): number {
-  const { timeZone } = household;
-  const midnight = getDayRange(toCalendarDate(instant, timeZone), timeZone).to;
+  const midnight = getLocalDayStart(household, getLocalDay(household, instant) + 1);
   const statusChanges = items.flatMap(({ dueSince }) => [
     dueSince,
     dueSince + OVERDUE_AFTER_MS + 1,
