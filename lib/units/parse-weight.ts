@@ -1,3 +1,4 @@
+import { LIMITS } from '@/lib/api/generated/limits';
 import { normalizeNumericText, parseDecimal, parseGroupedDecimal } from '@/lib/units/decimal';
 import type { ParsedMeasurement, WeightSettings } from '@/lib/units/types';
 import {
@@ -8,8 +9,7 @@ import {
   OUNCES_PER_POUND,
 } from '@/lib/units/weight';
 
-const MIN_GRAMS = 100;
-const MAX_GRAMS = 12000;
+const { minimum: MIN_GRAMS, maximum: MAX_GRAMS } = LIMITS.WeightData.weightGrams;
 
 const GRAMS = { pattern: /^(g|gr|gms?|gram(me?)?s?)$/, grams: 1 };
 const KILOGRAMS = { pattern: /^(kgs?|kilos?|kilogram(me?)?s?)$/, grams: GRAMS_PER_KILOGRAM };

@@ -1,11 +1,11 @@
 import { round } from 'es-toolkit';
 
+import { LIMITS } from '@/lib/api/generated/limits';
 import type { TemperatureUnit } from '@/lib/api/types';
 import { formatDecimal, normalizeNumericText, parseDecimal } from '@/lib/units/decimal';
 import type { ParsedMeasurement, TemperatureSettings } from '@/lib/units/types';
 
-const MIN_CELSIUS = 25;
-const MAX_CELSIUS = 45;
+const { minimum: MIN_CELSIUS, maximum: MAX_CELSIUS } = LIMITS.Vitals.tempC;
 
 const TEMPERATURE_PATTERN = /^([\d.,]+) ?(?:°|deg(?:rees)?\.?)? ?(c|celsius|f|fahrenheit)?°?\.?$/;
 

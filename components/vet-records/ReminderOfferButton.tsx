@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { useHousehold } from '@/hooks/useHousehold';
+import { useNow } from '@/hooks/useNow';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecords } from '@/hooks/useRecords';
+import type { OfferContext, ReminderOffer } from '@/lib/vet-records/reminder-offers';
+
+interface ReminderOfferButtonProps {
+  label: string;
+  /** Completes the accessible name, as in "Set reminders for Meloxicam". */
+  subject: string;
+  buildOffer: (context: OfferContext) => ReminderOffer;
+}
+
+/** Opens a prefilled reminder form, or shows that the reminder already exists. */
+export function ReminderOfferButton({
+  label,
+  subject,
+  buildOffer,
+}: ReminderOfferButtonProps): ReactElement | null {
+  const navigation = useNavigation();
+  const { canCreate, canModify } = usePermissions();
+  const { data: reminders } = useRecords('reminders');
+  const { timeZone } = useHousehold();
+  const now = useNow();
+  const offer = reminders && buildOffer({ reminders, now, timeZone });
+  if (!offer || offer.status === 'expired') return null;
+
+  if (offer.status === 'available') {
+    if (!canCreate('reminders')) return null;
+    const openForm = (): void => navigation.navigate('ReminderForm', { defaults: offer.defaults });
+    return (
+      <Button
+        variant="text"
+        label={label}
+        aria-label={`${label} for ${subject}`}
+        onPress={openForm}
+      />
+    );
+  }
+  if (offer.status === 'created')
+    return <Badge label="Reminder set" tone="primary" icon="checkmark" />;
+  if (!canModify('reminders', offer.reminder))
+    return <Badge label="Reminder differs" tone="warning" icon="warning" />;
+  return (
+    <Button
+      variant="text"
+      icon="warning"
+      label="Check reminder"
+      aria-label={`Check reminder for ${subject}, which differs from this record`}
+      onPress={() => navigation.navigate('ReminderForm', { reminderId: offer.reminder.id })}
+    />
+  );
+}
