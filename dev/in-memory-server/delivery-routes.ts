@@ -27,6 +27,6 @@ export const DELIVERY_ROUTES: Routes = {
       userIds: userIds.filter((id) => household.findRecord('members', id)),
       payload,
     });
-    return NO_CONTENT;
+    return { status: 202, body: null };
   },
 };
