@@ -7,7 +7,7 @@ import {
   RABBIT_ID,
   REMINDER_ID,
 } from '@/dev/testing/factories';
-import { fillField, pressButton, pressControl } from '@/dev/testing/interactions';
+import { chooseOption, fillField, pressButton, pressByRole } from '@/dev/testing/interactions';
 import { buildReminderRecords } from '@/dev/testing/reminder-context';
 import { buildIsoTime } from '@/dev/testing/reminder-state';
 import { renderScreen } from '@/dev/testing/render-screen';
@@ -46,9 +46,9 @@ describe('Reminder form', () => {
     const app = await renderNewForm();
 
     await fillField('Title', ' Eye drops ');
-    await pressControl('radio', 'Medication');
+    await chooseOption('Medication');
     await pressButton('Add another time');
-    await pressControl('radio', 'Sam');
+    await chooseOption('Sam');
     await pressButton('Save');
 
     expect(await listSavedReminders(app)).toMatchObject([
@@ -74,8 +74,8 @@ describe('Reminder form', () => {
   it('refuses a weekly repeat without a day', async () => {
     await renderNewForm(COURSE);
 
-    await pressControl('radio', 'Weekly');
-    await pressControl('checkbox', 'Saturday');
+    await chooseOption('Weekly');
+    await pressByRole('checkbox', 'Saturday');
     await pressButton('Save');
 
     expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('Reminder form', () => {
   it('updates the preview as the repeat changes', async () => {
     await renderNewForm();
 
-    await pressControl('radio', 'Every few days');
+    await chooseOption('Every few days');
 
     expect(
       within(screen.getByLabelText('Next due')).getByText('Mon, Jan 11, 10:00'),
@@ -112,7 +112,7 @@ describe('Reminder form', () => {
   it('pauses a reminder', async () => {
     const app = await renderEditForm();
 
-    await pressControl('switch', /Paused/);
+    await pressByRole('switch', /Paused/);
     await pressButton('Save');
 
     expect(await listSavedReminders(app)).toMatchObject([{ paused: true }]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRabbit, HOUSEHOLD_ID } from '@/dev/testing/factories';
-import { pressButton, pressControl } from '@/dev/testing/interactions';
+import { pressButton, pressByRole } from '@/dev/testing/interactions';
 import { buildReminderRecords } from '@/dev/testing/reminder-context';
 import { renderScreen } from '@/dev/testing/render-screen';
 
@@ -9,8 +9,8 @@ describe('Routines', () => {
   it('adds the selected reminders', async () => {
     const { services } = await renderScreen('Routines', { records: { rabbits: [buildRabbit()] } });
 
-    await pressControl('checkbox', /Brush coat/);
-    await pressControl('checkbox', /Trim nails/);
+    await pressByRole('checkbox', /Brush coat/);
+    await pressByRole('checkbox', /Trim nails/);
     await pressButton('Add');
     await screen.findByText('7 reminders added');
 
@@ -29,7 +29,7 @@ describe('Routines', () => {
   it('asks for a rabbit', async () => {
     await renderScreen('Routines', { records: { rabbits: [buildRabbit()] } });
 
-    await pressControl('checkbox', 'Clover');
+    await pressByRole('checkbox', 'Clover');
     await pressButton('Add');
 
     expect(await screen.findByText('Choose at least one rabbit.')).toBeOnTheScreen();

@@ -70,7 +70,7 @@ describe('completing', () => {
     const { services } = await renderToday();
     await pressButton(/^Complete Breakfast/);
 
-    await pressButton('Log feeding');
+    await pressButton('Log as fed');
 
     expect(await services.syncEngine.listLogs(HOUSEHOLD_ID)).toMatchObject([
       { rabbitId: RABBIT_ID, type: 'feeding', data: { food: 'Breakfast' } },

@@ -4,14 +4,9 @@ import { TIME_ZONE } from '@/e2e/support/environment';
 import type { TestHousehold } from '@/e2e/support/household';
 import type { Rabbit } from '@/lib/api/types';
 
-/**
- * Returns `time` in the household's zone, `dayOffset` days from the test day. That day is in the
- * past, because the server refuses events that are ahead of its own clock.
- */
+/** Returns `time` in the household's time zone, `dayOffset` days from today. */
 export function getTestTime(time: string, dayOffset = 0) {
-  return DateTime.fromISO(time, { zone: TIME_ZONE })
-    .plus({ days: dayOffset - 1 })
-    .toJSDate();
+  return DateTime.fromISO(time, { zone: TIME_ZONE }).plus({ days: dayOffset }).toJSDate();
 }
 
 /** Defaults to Breakfast, daily at 08:00 from the test day. */

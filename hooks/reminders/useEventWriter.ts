@@ -7,7 +7,7 @@ import { useMemberNames } from '@/hooks/useMemberNames';
 import type { ReminderEvent } from '@/lib/api/types';
 import { listDoseWarnings } from '@/lib/reminders/dose-guard';
 import { describeDoseWarning, DOSE_WARNING_TITLES } from '@/lib/reminders/dose-text';
-import { describeEvent, describeOutcome } from '@/lib/reminders/event-text';
+import { describeOutcome, describeUndo } from '@/lib/reminders/event-text';
 import {
   completeOccurrence,
   type OccurrenceKey,
@@ -42,7 +42,7 @@ export function useEventWriter(): EventWriter {
     const actions: ToastAction[] = [{ label: 'Undo', onPress: () => undoEvent(context, event) }];
     if (event.action === 'completed' && state.reminder.category === 'meal') {
       const feeding = { rabbitIds: state.rabbits.map(({ id }) => id), food: state.reminder.title };
-      actions.push({ label: 'Log feeding', onPress: () => logFeeding(feeding) });
+      actions.push({ label: 'Log as fed', onPress: () => logFeeding(feeding) });
     }
     showToast({
       message: describeOutcome(event, state, { formatter, now: context.clock.now() }),
@@ -66,14 +66,11 @@ export function useEventWriter(): EventWriter {
 
   // A deleted event cannot be restored with its author, so only the toast undoes without asking.
   async function undoAfterConfirmation(event: ReminderEvent): Promise<void> {
-    const description = describeEvent(event, {
-      formatter,
-      getMemberName,
-      now: context.clock.now(),
-    });
+    const state = await loadReminderState(context.syncEngine, context.household, event.reminderId);
+    if (!state) return;
     const isConfirmed = await confirm({
-      title: 'Undo this?',
-      message: `“${description}” will be removed for everyone.`,
+      title: `Undo ${state.reminder.title}?`,
+      message: describeUndo(event, state, { formatter, getMemberName, now: context.clock.now() }),
       confirmLabel: 'Undo',
       cancelLabel: 'Keep',
     });

@@ -55,3 +55,15 @@ export function describeOutcome(
     ? `${outcome}. Next due ${describeDayAndTime(next.remindAt, context)}.`
     : `${outcome}.`;
 }
+
+export function describeUndo(
+  event: ReminderEvent,
+  { schedule }: ReminderState,
+  context: ReminderTextContext,
+): string {
+  const removal = `“${describeEvent(event, context)}” will be removed for everyone.`;
+  const predatesSchedule = Date.parse(event.dueAt) < schedule.effectiveAt;
+  return predatesSchedule
+    ? `${removal} The schedule has changed since, so it won’t be due again.`
+    : removal;
+}
