@@ -11,6 +11,7 @@ from hayloft.accounts.sessions import create_session_token
 from hayloft.application import create_app
 from hayloft.extensions import db, limiter
 from tests.support.factories import HouseholdFactory, MembershipFactory, RabbitFactory, UserFactory
+from tests.support.records import RecordClient
 
 
 class IsolatedClient(FlaskClient):
@@ -140,3 +141,13 @@ def outsider_client(create_client, outsider):
 @pytest.fixture
 def rabbit(household):
     return RabbitFactory(household=household)
+
+
+@pytest.fixture
+def owner_records(owner_client, rabbit):
+    return RecordClient(owner_client, rabbit)
+
+
+@pytest.fixture
+def caregiver_records(caregiver_client, rabbit):
+    return RecordClient(caregiver_client, rabbit)

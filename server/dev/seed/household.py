@@ -11,6 +11,7 @@ from dev.accounts import (
     get_or_create_user,
 )
 from dev.seed.logs import seed_logs
+from dev.seed.photos import seed_milestones, seed_photos
 from dev.seed.rabbits import seed_rabbits
 from dev.seed.reminders import (
     seed_daily_reminders,
@@ -74,3 +75,5 @@ def _seed_records(seeder: Seeder) -> None:
     seed_daily_reminders(seeder, rabbits)
     seed_grooming_reminders(seeder, rabbits)
     seed_follow_up_reminders(seeder, seed_dental_visit(seeder, rabbits.clover))
+    seed_photos(seeder, rabbits)
+    seed_milestones(seeder, rabbits)

@@ -11,7 +11,6 @@ from hayloft.extensions import db
 from hayloft.households.models import Membership
 from hayloft.invites.codes import normalize_code
 from hayloft.invites.models import Invite, InviteStatus
-from hayloft.reminders.references import clear_assignee
 from hayloft.sync.models import Tombstone
 from hayloft.sync.revisions import Revision, apply_changes, begin_revision
 from hayloft.sync.tombstones import match_tombstone
@@ -64,7 +63,6 @@ def _add_member(revision: Revision, user_id: UUID, invite: Invite) -> Membership
     db.session.execute(
         delete(Tombstone).where(match_tombstone(Membership, invite.household_id, user_id))
     )
-    clear_assignee(revision, user_id)
     now = get_current_time()
     return db.session.merge(
         Membership(

@@ -14,12 +14,12 @@ from sqlalchemy.exc import IntegrityError
 from hayloft.api.schemas import to_camel_case
 from hayloft.clock import cap_at_current_time
 from hayloft.extensions import db
-from hayloft.households.access import begin_write, require_owner_or_user
+from hayloft.households.access import Actor, begin_write, require_member, require_owner_or_user
 from hayloft.media.deletion import release_record_media
 from hayloft.records.collection import Collection, Model
 from hayloft.records.errors import IdConflictError, RecordDeletedError
 from hayloft.records.lookup import find_record, require_record, require_reference
-from hayloft.sync.tombstones import match_tombstone
+from hayloft.sync.tombstones import add_tombstone, is_deleted, match_tombstone
 
 
 def create_record(
@@ -32,10 +32,7 @@ def create_record(
     actor, revision = begin_write(household_id, collection.writer_roles, queued_at)
 
     if not _is_insertable(collection, household_id, values):
-        if stored_record := find_record(collection.model, household_id, values["id"]):
-            return stored_record, False
-        _require_parent(collection, household_id, values)
-        raise RecordDeletedError(values["id"])
+        return _require_replayed_record(collection, actor, values), False
 
     record = collection.model(
         **values | {"created_at": created_at, "updated_at": updated_at},
@@ -71,14 +68,31 @@ def update_record(
 
 def delete_record(collection: Collection[Model], household_id: UUID, record_id: UUID) -> None:
     actor, revision = begin_write(household_id, collection.writer_roles)
-    record = find_record(collection.model, household_id, record_id)
-    if record is None:
+    if is_deleted(collection.model, household_id, record_id):
         return
 
-    require_owner_or_user(actor, record.author_id)
-    with release_record_media(record):
-        collection.delete_record(revision, record)
+    if record := find_record(collection.model, household_id, record_id):
+        require_owner_or_user(actor, record.author_id)
+        with release_record_media(record):
+            collection.delete_record(revision, record)
+    else:
+        # A create that timed out can still arrive, and the delete must beat it.
+        add_tombstone(revision, collection.model, record_id)
     db.session.commit()
+
+
+def _require_replayed_record(
+    collection: Collection[Model], actor: Actor, values: dict[str, Any]
+) -> Model:
+    """Return the record that a create repeats, or raise the reason why it is not insertable."""
+    record = find_record(collection.model, actor.household_id, values["id"])
+    if record is None:
+        _require_parent(collection, actor.household_id, values)
+        raise RecordDeletedError(values["id"])
+    if record.author_id != actor.user_id:
+        # The grace period after expiry gives no access to other members' records.
+        require_member(actor.household_id)
+    return record
 
 
 def _require_parent(

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, and_, delete, exists, insert, literal, select
 
+from hayloft.clock import get_current_time
 from hayloft.extensions import db
 from hayloft.households.models import Membership
 from hayloft.sync.models import SyncedModel, Tombstone, get_sync_key
@@ -29,6 +30,19 @@ def replace_with_tombstones(
     db.session.execute(insert(Tombstone).from_select(list(values), rows))
     db.session.execute(
         delete(model).where(*conditions).execution_options(synchronize_session=False)
+    )
+
+
+def add_tombstone(revision: Revision, model: DeletableModel, record_id: UUID) -> None:
+    """Mark an id that was never stored as deleted."""
+    db.session.add(
+        Tombstone(
+            household_id=revision.household_id,
+            collection=get_sync_key(model),
+            record_id=record_id,
+            created_at=get_current_time(),
+            revision=revision.number,
+        )
     )
 
 
