@@ -7,7 +7,7 @@ import {
   OTHER_USER_ID,
   RABBIT_ID,
 } from '@/dev/testing/factories';
-import { pressButton, pressControl } from '@/dev/testing/interactions';
+import { pressButton, pressByRole } from '@/dev/testing/interactions';
 import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 import type { TestAppOptions } from '@/dev/testing/test-app';
 
@@ -23,7 +23,7 @@ describe('RabbitDetailScreen', () => {
   it('shows the content of the selected sub-tab', async () => {
     await renderDetail({ records: { milestones: [buildMilestone()] } });
 
-    await pressControl('tab', 'Milestones');
+    await pressByRole('tab', 'Milestones');
 
     expect(await screen.findByText('Came home')).toBeOnTheScreen();
   });

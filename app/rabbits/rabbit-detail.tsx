@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { LogsTab } from '@/components/logs/LogsTab';
 import { MilestonesTab } from '@/components/milestones/MilestonesTab';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { PhotosTab } from '@/components/photos/PhotosTab';
 import { ArchivedBanner } from '@/components/rabbits/ArchivedBanner';
 import { RabbitHeader } from '@/components/rabbits/RabbitHeader';
 import { RabbitTabBar } from '@/components/rabbits/RabbitTabBar';
 import { RemindersTab } from '@/components/reminders/RemindersTab';
 import { TrendsTab } from '@/components/trends/TrendsTab';
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { Screen } from '@/components/ui/Screen';
 import { VetRecordsTab } from '@/components/vet-records/VetRecordsTab';
 import type { RabbitTabName, ScreenProps } from '@/hooks/navigation/routes';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/constants/durations';
 import { buildRabbit, HOUSEHOLD_ID, RABBIT_ID, USER_ID } from '@/dev/testing/factories';
-import { fillField, pressButton, pressControl } from '@/dev/testing/interactions';
+import { fillField, pressButton, pressByRole } from '@/dev/testing/interactions';
 import { advanceClock, renderScreen, waitForSync } from '@/dev/testing/render-screen';
 import type { TestApp } from '@/dev/testing/test-app';
 import { toIsoString } from '@/lib/time/calendar';
@@ -25,8 +25,8 @@ describe('adding a rabbit', () => {
     await fillField('Name', '  Clover ');
     await fillField('Breed', 'holl');
     await pressButton('Holland Lop');
-    await pressControl('radio', 'Female');
-    await pressControl('switch', 'Neutered or spayed');
+    await pressByRole('radio', 'Female');
+    await pressByRole('switch', 'Neutered or spayed');
 
     await pressButton('Save');
 
@@ -94,12 +94,10 @@ describe('editing a rabbit', () => {
     const app = await renderEditForm();
     await fillField('Name', 'Clo');
     await advanceClock(app, MINUTE_MS);
-    await app.server
-      .createClient(USER_ID)
-      .updateRecord(HOUSEHOLD_ID, 'rabbits', RABBIT_ID, {
-        breed: 'Rex',
-        updatedAt: toIsoString(app.clock.now()),
-      });
+    await app.server.createClient(USER_ID).updateRecord(HOUSEHOLD_ID, 'rabbits', RABBIT_ID, {
+      breed: 'Rex',
+      updatedAt: toIsoString(app.clock.now()),
+    });
     await advanceClock(app, MINUTE_MS);
     await waitForSync(app);
 

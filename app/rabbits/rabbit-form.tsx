@@ -2,10 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { RecordLoader } from '@/components/navigation/RecordLoader';
 import { RabbitFields } from '@/components/rabbits/RabbitFields';
 import { RabbitRemovalSection } from '@/components/rabbits/RabbitRemovalSection';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { RecordLoader } from '@/components/navigation/RecordLoader';
 import type { ScreenProps } from '@/hooks/navigation/routes';
 import { useToast } from '@/hooks/ui/useToast';
 import { useRecordWriter } from '@/hooks/useRecordWriter';

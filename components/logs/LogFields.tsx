@@ -8,7 +8,6 @@ import { FeedingFields } from '@/components/logs/FeedingFields';
 import { HealthFields } from '@/components/logs/HealthFields';
 import { IllustratedChoice } from '@/components/logs/IllustratedChoice';
 import type { LogFieldsProps } from '@/components/logs/log-fields-props';
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import { FormChipGroup, FormMultiChipGroup, FormTextField } from '@/components/ui/FormFields';
 import { listOptions } from '@/components/ui/options';
 import { WeightField } from '@/components/units/WeightField';

@@ -7,7 +7,7 @@ import {
   OTHER_USER_ID,
   RABBIT_ID,
 } from '@/dev/testing/factories';
-import { fillField, pressButton, pressControl } from '@/dev/testing/interactions';
+import { fillField, pressButton, pressByRole } from '@/dev/testing/interactions';
 import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 import type { TestApp, TestAppOptions } from '@/dev/testing/test-app';
 import type { LogEntry } from '@/lib/api/types';
@@ -44,7 +44,7 @@ describe('LogsTab', () => {
   it('filters by type', async () => {
     await renderLogs([buildLog(), buildLog({ type: 'weight', data: { weightGrams: 1034 } })]);
 
-    await pressControl('radio', 'Weight');
+    await pressByRole('radio', 'Weight');
 
     await screen.findByText('1,034 g');
     expect(screen.queryByText('Refilled')).toBeNull();
@@ -97,7 +97,7 @@ describe('editing', () => {
     const app = await renderLogs([buildLog()], { role: 'caregiver' });
     await pressButton(/Refilled/);
     await pressButton('Edit');
-    await pressControl('radio', 'Low');
+    await pressByRole('radio', 'Low');
     await pressButton('Save');
     await screen.findByText('Low');
 

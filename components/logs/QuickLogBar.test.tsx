@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { UrgentScreen } from '@/app/urgent/urgent';
 import { HOUR_MS } from '@/constants/durations';
 import { buildLog, buildRabbit, HOUSEHOLD_ID, RABBIT_ID } from '@/dev/testing/factories';
-import { fillField, pressButton, pressControl } from '@/dev/testing/interactions';
+import { fillField, pressButton, pressByRole } from '@/dev/testing/interactions';
 import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 import type { TestApp, TestAppOptions } from '@/dev/testing/test-app';
 import type { LogType } from '@/lib/api/types';
 
-jest.mock('@/app/urgent/urgent', () => ({ UrgentScreen: jest.fn(() => null) }));
+jest.mock('@/app/urgent/urgent', () => {
+  const { Text } = jest.requireActual('react-native');
+  return { UrgentScreen: () => <Text>Urgent screen</Text> };
+});
 
 const CLOVER = buildRabbit();
 const PEPPER = buildRabbit({ id: '00000000-0000-4000-8000-0000000000b2', name: 'Pepper' });
@@ -79,7 +81,7 @@ describe('rabbit selection', () => {
 
   it('requires choosing a rabbit after switching to a single-rabbit type', async () => {
     await openSheet('hay', { records });
-    await pressControl('tab', 'Weight');
+    await pressByRole('tab', 'Weight');
     await fillField('Weight', '1750');
 
     await pressButton('Save');
@@ -138,8 +140,8 @@ describe('input', () => {
 
   it('saves a mood with chosen and typed behavior tags', async () => {
     const app = await openSheet('behavior');
-    await pressControl('radio', 'Joyful');
-    await pressControl('checkbox', 'Binkies');
+    await pressByRole('radio', 'Joyful');
+    await pressByRole('checkbox', 'Binkies');
     await fillField('Other behavior', 'Chinning');
 
     expect(await saveLogs(app)).toMatchObject([
@@ -181,28 +183,26 @@ describe('input', () => {
 });
 
 describe('urgent signs', () => {
-  beforeEach(() => jest.mocked(UrgentScreen).mockClear());
-
   it('opens Urgent after a feeding of which nothing was eaten, while offline', async () => {
     const app = await openSheet('feeding');
     app.server.isReachable = false;
-    await pressControl('radio', 'None');
+    await pressByRole('radio', 'None');
 
     await pressButton(/^Save/);
 
-    expect(UrgentScreen).toHaveBeenCalled();
+    expect(screen.getByText('Urgent screen')).toBeOnTheScreen();
   });
 
   it('does not open Urgent after a routine log', async () => {
     await saveLogs(await openSheet('feeding'));
 
-    expect(UrgentScreen).not.toHaveBeenCalled();
+    expect(screen.queryByText('Urgent screen')).toBeNull();
   });
 
   it('stores a typed urgent sign as its tag', async () => {
     const app = await openSheet('health');
     await fillField('Other signs', 'head tilt');
-    await pressControl('radio', 'Mild');
+    await pressByRole('radio', 'Mild');
 
     expect(await saveLogs(app)).toMatchObject([{ data: { tags: ['headTilt'] } }]);
   });

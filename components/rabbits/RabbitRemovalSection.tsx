@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useSetArchived } from '@/hooks/rabbits/useSetArchived';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useToast } from '@/hooks/ui/useToast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { useSetArchived } from '@/hooks/rabbits/useSetArchived';
 import type { Rabbit } from '@/lib/api/types';
 
 interface RabbitRemovalSectionProps {

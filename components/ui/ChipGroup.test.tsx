@@ -1,6 +1,6 @@
 import { ChipGroup, MultiChipGroup } from '@/components/ui/ChipGroup';
 import { listOptions } from '@/components/ui/options';
-import { pressControl } from '@/dev/testing/interactions';
+import { pressByRole } from '@/dev/testing/interactions';
 import { renderComponent } from '@/dev/testing/render-component';
 
 const GROUP_PROPS = { label: 'Food', options: listOptions({ basil: 'Basil', dill: 'Dill' }) };
@@ -12,7 +12,7 @@ describe('ChipGroup', () => {
       <ChipGroup {...GROUP_PROPS} value="basil" onChange={jest.fn()} onClear={onClear} />,
     );
 
-    await pressControl('radio', 'Basil');
+    await pressByRole('radio', 'Basil');
 
     expect(onClear).toHaveBeenCalledTimes(1);
   });
@@ -28,7 +28,7 @@ describe('MultiChipGroup', () => {
       <MultiChipGroup {...GROUP_PROPS} value={['basil']} onChange={onChange} />,
     );
 
-    await pressControl('checkbox', chipName);
+    await pressByRole('checkbox', chipName);
 
     expect(onChange).toHaveBeenCalledWith(expectedValues);
   });

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { TimePickerModal } from 'react-native-paper-dates';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
-import { useFormatter } from '@/hooks/useFormatter';
 import { usePickerLocale } from '@/hooks/ui/usePickerLocale';
+import { useFormatter } from '@/hooks/useFormatter';
 import { type TimeOfDay, toTimeOfDay } from '@/lib/reminders/wall-clock';
 
 interface TimePickerDialogProps {

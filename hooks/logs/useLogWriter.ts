@@ -4,9 +4,9 @@ import { LOG_TYPE_DETAILS } from '@/constants/log-types';
 import { useRabbits } from '@/hooks/rabbits/useRabbits';
 import { useToast } from '@/hooks/ui/useToast';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { isUrgentLog } from '@/lib/alerts/urgent-signs';
 import type { CreateBodies, UpdateBodies } from '@/lib/api/collections';
 import type { LogEntry } from '@/lib/api/types';
-import { isUrgentLog } from '@/lib/alerts/urgent-signs';
 import { describeRabbitSelection } from '@/lib/rabbits/describe-rabbit';
 
 interface LogWriter {
