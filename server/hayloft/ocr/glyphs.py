@@ -8,7 +8,7 @@ from cv2.typing import MatLike
 
 # Pixel sizes assume an image with a long edge of up to 2000 px.
 # Wider than any character stroke.
-BACKGROUND_KERNEL = np.ones((35, 35), np.uint8)
+BACKGROUND_KERNEL_SIZE = 35
 # Added before dividing by the background, so that sensor noise in dark areas is not amplified.
 NOISE_OFFSET = 20
 TEXTURE_WEIGHT = 3
@@ -30,13 +30,19 @@ class Glyphs:
     """Median length in pixels of the shorter side of a component's bounding box."""
 
 
-def compute_contrast(grayscale: MatLike) -> MatLike:
-    """Return how much darker each pixel is than its surroundings, from 0 to 255.
+def _estimate_background(grayscale: MatLike) -> MatLike:
+    """Erase the strokes by morphological closing, which preserves shadows and page borders."""
+    size = BACKGROUND_KERNEL_SIZE
+    # Without padding, a narrow strip of table at the image's edge would count as a stroke.
+    padded = np.pad(grayscale, size, mode="edge")
+    smoothed = cv2.GaussianBlur(padded, (0, 0), sigmaX=2)
+    closed = cv2.morphologyEx(smoothed, cv2.MORPH_CLOSE, np.ones((size, size), np.uint8))
+    return closed[size:-size, size:-size]
 
-    Morphological closing preserves edges, so shadows and page borders have no contrast.
-    """
-    smoothed = cv2.GaussianBlur(grayscale, (0, 0), sigmaX=2)
-    background = cv2.morphologyEx(smoothed, cv2.MORPH_CLOSE, BACKGROUND_KERNEL)
+
+def compute_contrast(grayscale: MatLike) -> MatLike:
+    """Return how much darker each pixel is than its background, from 0 to 255."""
+    background = _estimate_background(grayscale)
     difference = cv2.subtract(background, cv2.GaussianBlur(grayscale, (0, 0), sigmaX=0.8))
     return (difference * (255 / (background.astype(np.float32) + NOISE_OFFSET))).astype(np.uint8)
 
