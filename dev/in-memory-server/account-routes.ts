@@ -4,6 +4,7 @@ import type { HouseholdState } from '@/dev/in-memory-server/household-state';
 import type { ServerResponse } from '@/dev/in-memory-server/http';
 import { refuseLastOwner, removeMember } from '@/dev/in-memory-server/member-routes';
 import {
+  ACCEPTED,
   capTimestamp,
   hasAccess,
   isSuperseded,
@@ -88,7 +89,7 @@ export const ACCOUNT_ROUTES: Routes = {
   'GET /me': getAccount,
   'PATCH /me': updateAccount,
   'DELETE /me': deleteAccount,
-  'POST /me/verification-mail': () => NO_CONTENT,
+  'POST /me/verification-mail': () => ACCEPTED,
   'GET /me/article-notes': ({ user }) => ({ status: 200, body: [...user.articleNotes.values()] }),
   'PUT /me/article-notes/:articleId': saveArticleNote,
 };

@@ -1,4 +1,5 @@
 import {
+  ACCEPTED,
   NO_CONTENT,
   requireMember,
   requirePermission,
@@ -27,6 +28,6 @@ export const DELIVERY_ROUTES: Routes = {
       userIds: userIds.filter((id) => household.findRecord('members', id)),
       payload,
     });
-    return { status: 202, body: null };
+    return ACCEPTED;
   },
 };

@@ -19,7 +19,7 @@ import { COLLECTION_PATHS, type RecordOf, type WritableCollection } from '@/lib/
 import type { Reminder } from '@/lib/api/types';
 import { WRITABLE_COLLECTIONS } from '@/lib/cache/tables';
 import { canCreateRecord, canModifyRecord } from '@/lib/permissions/permissions';
-import { buildCreatedRecord, type Fields } from '@/lib/sync/record-fields';
+import { buildCreatedRecord } from '@/lib/sync/record-fields';
 import { toIsoString } from '@/lib/time/calendar';
 
 const LATE_WRITE_GRACE_MS = 2 * DAY_MS;

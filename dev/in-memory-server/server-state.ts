@@ -37,6 +37,7 @@ export interface Membership {
   member: Member;
 }
 
+export const ACCEPTED: ServerResponse = { status: 202, body: null };
 export const NO_CONTENT: ServerResponse = { status: 204 };
 
 export function hasAccess({ accessExpiresAt }: Member, instant: string): boolean {

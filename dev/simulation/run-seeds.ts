@@ -5,6 +5,8 @@ import { parseArgs } from 'node:util';
 import { addCount, type Counts } from '@/dev/simulation/fault-injector';
 import { runInMemorySimulation } from '@/dev/simulation/simulation';
 
+const PROGRESS_INTERVAL = 250;
+
 function parsePositiveInteger(option: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text))
     throw new Error(`--${option} must be a positive integer, got ${text}`);
@@ -22,6 +24,7 @@ async function runSeeds(firstSeed: number, seedCount: number): Promise<void> {
       failureCount += 1;
       console.error(`Seed ${seed} failed: ${String(error)}`);
     }
+    if (seed % PROGRESS_INTERVAL === 0) console.log(`Finished seed ${seed}`);
   }
   console.table(Object.fromEntries(Object.entries(totals).sort()));
   console.log(`${seedCount - failureCount} of ${seedCount} seeds passed`);

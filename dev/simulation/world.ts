@@ -81,6 +81,6 @@ export function advanceTime({ backend, devices }: World, durationMs: number): vo
 
 export async function syncAllDevices(world: World): Promise<void> {
   await flushMicrotasks();
-  for (const device of world.devices) void device.engine.syncAll();
+  for (const device of world.devices) void device.engine.syncHousehold(world.householdId);
   await deliverAllMessages(world);
 }

@@ -58,7 +58,9 @@ export class AccountStorage {
   async listKeys(keyPrefix = ''): Promise<string[]> {
     const keys = await this.runOperation('list keys', () => this.storage.getAllKeys());
     const fullPrefix = this.prefix + keyPrefix;
-    return keys.filter((key) => key.startsWith(fullPrefix)).map((key) => key.slice(this.prefix.length));
+    return keys
+      .filter((key) => key.startsWith(fullPrefix))
+      .map((key) => key.slice(this.prefix.length));
   }
 
   /** Waits for running operations and refuses later ones, so a late response stores nothing. */
@@ -73,7 +75,10 @@ export class AccountStorage {
     return error;
   }
 
-  private async runOperation<Result>(action: string, operate: () => Promise<Result>): Promise<Result> {
+  private async runOperation<Result>(
+    action: string,
+    operate: () => Promise<Result>,
+  ): Promise<Result> {
     if (this.isClosed) throw new StorageError(`Cannot ${action}: the account is closed`);
     const operation = operate();
     this.runningOperations.add(operation);

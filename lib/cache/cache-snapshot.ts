@@ -15,7 +15,11 @@ interface Candidate {
 }
 
 /** Returns the subtrees that can hold a match in one of `groups`, newest first. */
-function selectCandidates(references: NodeReference[], groups: string[], query: EntryQuery): Candidate[] {
+function selectCandidates(
+  references: NodeReference[],
+  groups: string[],
+  query: EntryQuery,
+): Candidate[] {
   const { from = -Infinity, to = Infinity, minSortKey = '' } = query;
   return references
     .filter((reference) => reference.lastSortKey >= minSortKey)
@@ -31,10 +35,16 @@ function selectCandidates(references: NodeReference[], groups: string[], query: 
 }
 
 /** Returns the entries that match `query`, newest first. */
-export async function searchTable({ manifest, nodes }: CacheSnapshot, table: Table, query: EntryQuery = {}): Promise<Entry[]> {
+export async function searchTable(
+  { manifest, nodes }: CacheSnapshot,
+  table: Table,
+  query: EntryQuery = {},
+): Promise<Entry[]> {
   const root = manifest.tables[table.name]?.root;
   if (!root) return [];
-  const groups = Object.keys(root.timeRanges).filter((group) => query.includesGroup?.(group) ?? true);
+  const groups = Object.keys(root.timeRanges).filter(
+    (group) => query.includesGroup?.(group) ?? true,
+  );
   const groupSet = new Set(groups);
   const entryQuery = { ...query, includesGroup: (group: string) => groupSet.has(group) };
   let matches: Entry[] = [];
@@ -58,11 +68,19 @@ export async function searchTable({ manifest, nodes }: CacheSnapshot, table: Tab
   return takeNewestEntries(matches, query.limit);
 }
 
-export async function searchTables(snapshot: CacheSnapshot, tables: Table[], query?: EntryQuery): Promise<Entry[]> {
+export async function searchTables(
+  snapshot: CacheSnapshot,
+  tables: Table[],
+  query?: EntryQuery,
+): Promise<Entry[]> {
   return (await Promise.all(tables.map((table) => searchTable(snapshot, table, query)))).flat();
 }
 
-export async function findEntry({ manifest, nodes }: CacheSnapshot, table: Table, sortKey: string): Promise<Entry | undefined> {
+export async function findEntry(
+  { manifest, nodes }: CacheSnapshot,
+  table: Table,
+  sortKey: string,
+): Promise<Entry | undefined> {
   let reference = manifest.tables[table.name]?.root;
   while (reference && reference.lastSortKey >= sortKey) {
     const node = await nodes.readNode(table, reference.key);

@@ -17,7 +17,11 @@ export class HouseholdCaches {
   getCache(householdId: string): HouseholdCache {
     const cache =
       this.caches.get(householdId) ??
-      new HouseholdCache(this.storage, `${KEY_PREFIX}${householdId}/`, this.createListener(householdId));
+      new HouseholdCache(
+        this.storage,
+        `${KEY_PREFIX}${householdId}/`,
+        this.createListener(householdId),
+      );
     this.caches.set(householdId, cache);
     return cache;
   }
@@ -25,7 +29,11 @@ export class HouseholdCaches {
   /** `listRetainedIds` is called after the keys are listed, so a household joined meanwhile stays. */
   async eraseOtherCaches(listRetainedIds: () => string[]): Promise<void> {
     const keys = await this.storage.listKeys(KEY_PREFIX);
-    const storedIds = uniq(keys.map((key) => key.slice(KEY_PREFIX.length, key.indexOf('/', KEY_PREFIX.length))));
-    await Promise.all(difference(storedIds, listRetainedIds()).map((id) => this.getCache(id).erase()));
+    const storedIds = uniq(
+      keys.map((key) => key.slice(KEY_PREFIX.length, key.indexOf('/', KEY_PREFIX.length))),
+    );
+    await Promise.all(
+      difference(storedIds, listRetainedIds()).map((id) => this.getCache(id).erase()),
+    );
   }
 }

@@ -27,7 +27,8 @@ function mergeEntries(entries: Entry[], changes: EntryChange[]): Entry[] {
   const entriesByKey = new Map(entries.map((entry) => [entry.sortKey, entry]));
   for (const { sortKey, entry } of changes) {
     if (!entry) entriesByKey.delete(sortKey);
-    else if (!isEqual(entry.record, entriesByKey.get(sortKey)?.record)) entriesByKey.set(sortKey, entry);
+    else if (!isEqual(entry.record, entriesByKey.get(sortKey)?.record))
+      entriesByKey.set(sortKey, entry);
   }
   return [...entriesByKey.values()].sort(compareSortKeys);
 }
@@ -43,7 +44,11 @@ async function writeNodes(update: TreeUpdate, nodes: TreeNode[]): Promise<NodeRe
 }
 
 /** Returns the nodes that replace `reference`: none when it is emptied, several when it splits. */
-async function updateNode(update: TreeUpdate, reference: NodeReference, changes: EntryChange[]): Promise<NodeReference[]> {
+async function updateNode(
+  update: TreeUpdate,
+  reference: NodeReference,
+  changes: EntryChange[],
+): Promise<NodeReference[]> {
   const node = await update.nodes.readNode(update.table, reference.key);
   let replacements: TreeNode[];
   if ('entries' in node) {
@@ -59,7 +64,11 @@ async function updateNode(update: TreeUpdate, reference: NodeReference, changes:
   return writeNodes(update, replacements);
 }
 
-async function updateChildren(update: TreeUpdate, children: NodeReference[], changes: EntryChange[]): Promise<NodeReference[]> {
+async function updateChildren(
+  update: TreeUpdate,
+  children: NodeReference[],
+  changes: EntryChange[],
+): Promise<NodeReference[]> {
   const changesByChildIndex = groupBy(changes, ({ sortKey }) => {
     const index = children.findIndex((child) => child.lastSortKey >= sortKey);
     return index === -1 ? children.length - 1 : index;
@@ -67,7 +76,9 @@ async function updateChildren(update: TreeUpdate, children: NodeReference[], cha
   const updatedChildren: NodeReference[] = [];
   for (const [index, child] of children.entries()) {
     const childChanges = changesByChildIndex[index];
-    updatedChildren.push(...(childChanges ? await updateNode(update, child, childChanges) : [child]));
+    updatedChildren.push(
+      ...(childChanges ? await updateNode(update, child, childChanges) : [child]),
+    );
   }
   return updatedChildren;
 }
@@ -76,7 +87,11 @@ async function updateChildren(update: TreeUpdate, children: NodeReference[], cha
  * Applies `changes` copy-on-write: changed nodes are stored under new keys, so `snapshot` stays
  * intact. Returns `snapshot` itself when the table already matches `changes`.
  */
-export async function updateTable(snapshot: CacheSnapshot, table: Table, changes: EntryChange[]): Promise<CacheSnapshot> {
+export async function updateTable(
+  snapshot: CacheSnapshot,
+  table: Table,
+  changes: EntryChange[],
+): Promise<CacheSnapshot> {
   if (changes.length === 0) return snapshot;
   const { manifest, nodes } = snapshot;
   const { root = null, nextNodeNumber = 1 } = manifest.tables[table.name] ?? {};

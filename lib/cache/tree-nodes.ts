@@ -28,7 +28,12 @@ export function buildIndexNodes(children: NodeReference[]): TreeNode[] {
   return splitBySize(children, sizes, MAX_CHILD_COUNT).map((part) => ({ children: part }));
 }
 
-function extendTimeRange(ranges: TimeRanges, group: string, earliest: number, latest: number): void {
+function extendTimeRange(
+  ranges: TimeRanges,
+  group: string,
+  earliest: number,
+  latest: number,
+): void {
   const range = ranges[group] ?? [earliest, latest];
   ranges[group] = [Math.min(range[0], earliest), Math.max(range[1], latest)];
 }

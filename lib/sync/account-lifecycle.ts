@@ -56,7 +56,9 @@ export class AccountLifecycle {
     return this.mutex.runExclusive(async () => {
       await this.closeReplica();
       if (!this.lastUserId) return;
-      const storage = new AccountStorage(this.options.storage, this.lastUserId, (storageError) => this.outputs.setState({ storageError }));
+      const storage = new AccountStorage(this.options.storage, this.lastUserId, (storageError) =>
+        this.outputs.setState({ storageError }),
+      );
       await storage.removeValues(await storage.listKeys());
     });
   }

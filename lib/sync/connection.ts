@@ -44,6 +44,9 @@ export class Connection {
   private recordFailure({ kind }: ApiError): void {
     const isSessionExpired = kind === 'unauthenticated';
     if (isSessionExpired) this.isPaused = true;
-    this.setState({ isOffline: kind === 'unreachable' || kind === 'unavailable', isSessionExpired });
+    this.setState({
+      isOffline: kind === 'unreachable' || kind === 'unavailable',
+      isSessionExpired,
+    });
   }
 }

@@ -25,7 +25,12 @@ function getExpiry({ accessExpiresAt }: HouseholdSummary): number {
 
 /** The cached `/me` response, article notes and clock offset. */
 export class LocalAccount {
-  private stored: StoredAccount = { formatVersion: 1, account: null, articleNotes: [], clockOffsetMs: 0 };
+  private stored: StoredAccount = {
+    formatVersion: 1,
+    account: null,
+    articleNotes: [],
+    clockOffsetMs: 0,
+  };
 
   constructor(
     private readonly storage: AccountStorage,
@@ -77,7 +82,9 @@ export class LocalAccount {
 
   updateHousehold(householdId: string, changes: Partial<HouseholdSummary>): Promise<void> {
     return this.saveHouseholds((households) =>
-      households.map((household) => (household.id === householdId ? { ...household, ...changes } : household)),
+      households.map((household) =>
+        household.id === householdId ? { ...household, ...changes } : household,
+      ),
     );
   }
 
@@ -89,12 +96,16 @@ export class LocalAccount {
     const storedNotes = this.stored.articleNotes.map((note) => ({ ...note, isPending: false }));
     const pendingNotes = this.queue
       .listPendingWrites()
-      .flatMap((write) => (write.kind === 'saveArticleNote' ? { ...write.note, isPending: true } : []));
+      .flatMap((write) =>
+        write.kind === 'saveArticleNote' ? { ...write.note, isPending: true } : [],
+      );
     return Object.values(keyBy([...storedNotes, ...pendingNotes], (note) => note.articleId));
   }
 
   saveArticleNote(note: ArticleNote): Promise<void> {
-    const otherNotes = this.stored.articleNotes.filter(({ articleId }) => articleId !== note.articleId);
+    const otherNotes = this.stored.articleNotes.filter(
+      ({ articleId }) => articleId !== note.articleId,
+    );
     return this.saveValues({ articleNotes: [...otherNotes, note] });
   }
 
@@ -111,11 +122,16 @@ export class LocalAccount {
 
   private listAccessibleHouseholds(): HouseholdSummary[] {
     const serverTime = this.getServerTime();
-    return this.stored.account?.households.filter((household) => getExpiry(household) > serverTime) ?? [];
+    return (
+      this.stored.account?.households.filter((household) => getExpiry(household) > serverTime) ?? []
+    );
   }
 
-  private async saveHouseholds(update: (households: HouseholdSummary[]) => HouseholdSummary[]): Promise<void> {
+  private async saveHouseholds(
+    update: (households: HouseholdSummary[]) => HouseholdSummary[],
+  ): Promise<void> {
     const { account } = this.stored;
-    if (account) await this.saveValues({ account: { ...account, households: update(account.households) } });
+    if (account)
+      await this.saveValues({ account: { ...account, households: update(account.households) } });
   }
 }

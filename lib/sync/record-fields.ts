@@ -6,11 +6,42 @@ export type Fields = Record<string, unknown>;
 
 /** The values that the server gives to the fields that a create body omits. */
 const DEFAULT_FIELDS: { [Name in WritableCollection]: Partial<RecordOf<Name>> } = {
-  rabbits: { sex: 'unknown', birthDate: null, breed: null, neutered: false, color: null, microchip: null, notes: null, photoKey: null, archived: false },
+  rabbits: {
+    sex: 'unknown',
+    birthDate: null,
+    breed: null,
+    neutered: false,
+    color: null,
+    microchip: null,
+    notes: null,
+    photoKey: null,
+    archived: false,
+  },
   logs: { notes: null },
-  reminders: { endDate: null, assigneeId: null, notes: null, paused: false, scheduleEffectiveAt: null, vetRecordId: null, medicationId: null, active: true },
+  reminders: {
+    endDate: null,
+    assigneeId: null,
+    notes: null,
+    paused: false,
+    scheduleEffectiveAt: null,
+    vetRecordId: null,
+    medicationId: null,
+    active: true,
+  },
   reminderEvents: { snoozeUntil: null },
-  vetRecords: { clinic: null, vet: null, reason: null, notes: null, diagnoses: [], procedures: [], medications: [], vitals: {}, followUpAt: null, attachmentKeys: [], ocrText: null },
+  vetRecords: {
+    clinic: null,
+    vet: null,
+    reason: null,
+    notes: null,
+    diagnoses: [],
+    procedures: [],
+    medications: [],
+    vitals: {},
+    followUpAt: null,
+    attachmentKeys: [],
+    ocrText: null,
+  },
   photos: { caption: null },
   milestones: { note: null, photoKey: null },
   vetContacts: { address: null, notes: null },
@@ -41,7 +72,11 @@ export function buildCreatedRecord<Name extends WritableCollection>(
 }
 
 function isSameValue(field: string, first: unknown, second: unknown): boolean {
-  if (INSTANT_FIELD_PATTERN.test(field) && typeof first === 'string' && typeof second === 'string') {
+  if (
+    INSTANT_FIELD_PATTERN.test(field) &&
+    typeof first === 'string' &&
+    typeof second === 'string'
+  ) {
     return Date.parse(first) === Date.parse(second);
   }
   return isEqual(first, second);

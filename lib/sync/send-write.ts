@@ -6,12 +6,18 @@ import type { Replica } from '@/lib/sync/replica';
 import type { RecordWrite, RejectionReason, Write } from '@/lib/sync/types';
 import { isRecordWrite, type Rejection } from '@/lib/sync/write-queue';
 
-const REASONS_BY_STATUS: Record<number, RejectionReason> = { 403: 'forbidden', 404: 'deleted', 410: 'deleted' };
+const REASONS_BY_STATUS: Record<number, RejectionReason> = {
+  403: 'forbidden',
+  404: 'deleted',
+  410: 'deleted',
+};
 
 /** Returns null when sending the same write again can succeed. */
 function classifyRejection(error: unknown): Rejection | null {
   if (!(error instanceof ApiError) || error.kind !== 'rejected') return null;
-  const reason = hasErrorCode(error, 'not_a_member') ? 'notAMember' : REASONS_BY_STATUS[error.status ?? 0];
+  const reason = hasErrorCode(error, 'not_a_member')
+    ? 'notAMember'
+    : REASONS_BY_STATUS[error.status ?? 0];
   return { reason: reason ?? 'invalid', message: error.message };
 }
 
@@ -22,11 +28,20 @@ function detectConflict(winner: Fields, edit: Fields): Rejection | null {
   return isLost ? { reason: 'conflict', message: null } : null;
 }
 
-async function storeResponse(replica: Replica, householdId: string, changeSet: ChangeSet): Promise<void> {
-  if (replica.account.canAccessHousehold(householdId)) await replica.caches.getCache(householdId).applyResponse(changeSet);
+async function storeResponse(
+  replica: Replica,
+  householdId: string,
+  changeSet: ChangeSet,
+): Promise<void> {
+  if (replica.account.canAccessHousehold(householdId))
+    await replica.caches.getCache(householdId).applyResponse(changeSet);
 }
 
-async function sendDelete(replica: Replica, apiClient: ApiClient, { householdId, collection, record }: RecordWrite): Promise<null> {
+async function sendDelete(
+  replica: Replica,
+  apiClient: ApiClient,
+  { householdId, collection, record }: RecordWrite,
+): Promise<null> {
   try {
     await apiClient.deleteRecord(householdId, collection, record.id);
   } catch (error) {
@@ -37,7 +52,11 @@ async function sendDelete(replica: Replica, apiClient: ApiClient, { householdId,
   return null;
 }
 
-async function sendCreateOrUpdate(replica: Replica, apiClient: ApiClient, write: RecordWrite): Promise<Rejection | null> {
+async function sendCreateOrUpdate(
+  replica: Replica,
+  apiClient: ApiClient,
+  write: RecordWrite,
+): Promise<Rejection | null> {
   const { kind, householdId, collection, record, body } = write;
   const winner = await (kind === 'create'
     ? apiClient.createRecord(householdId, collection, body)
@@ -46,7 +65,11 @@ async function sendCreateOrUpdate(replica: Replica, apiClient: ApiClient, write:
   return kind === 'update' ? detectConflict(winner, body) : null;
 }
 
-async function dispatchWrite(replica: Replica, apiClient: ApiClient, write: Write): Promise<Rejection | null> {
+async function dispatchWrite(
+  replica: Replica,
+  apiClient: ApiClient,
+  write: Write,
+): Promise<Rejection | null> {
   switch (write.kind) {
     case 'create':
     case 'update':
@@ -76,7 +99,8 @@ export function sendWrite(replica: Replica, write: Write): Promise<Rejection | n
     } catch (error) {
       const rejection = classifyRejection(error);
       if (!rejection) throw error;
-      if (rejection.reason === 'notAMember' && isRecordWrite(write)) await replica.removeHousehold(write.householdId);
+      if (rejection.reason === 'notAMember' && isRecordWrite(write))
+        await replica.removeHousehold(write.householdId);
       return rejection;
     }
   });

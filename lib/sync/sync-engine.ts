@@ -1,5 +1,11 @@
 import { AccountLifecycle, type SyncEngineOptions } from '@/lib/sync/account-lifecycle';
-import { buildRecordWrite, enqueueArticleNote, enqueueCreate, enqueueUpdate, renewUpdatedAt } from '@/lib/sync/enqueue-writes';
+import {
+  buildRecordWrite,
+  enqueueArticleNote,
+  enqueueCreate,
+  enqueueUpdate,
+  renewUpdatedAt,
+} from '@/lib/sync/enqueue-writes';
 import { normalizeFields } from '@/lib/sync/record-fields';
 import { createRecordReader } from '@/lib/sync/record-reader';
 import type { Replica } from '@/lib/sync/replica';
@@ -16,7 +22,10 @@ function createAccountMethods(lifecycle: AccountLifecycle): AccountMethods {
     refreshAccount: async () => lifecycle.current?.synchronizer.refreshAccount() ?? NOT_SYNCED,
     async updateAccount(changes) {
       const { replica, synchronizer } = lifecycle.requireAccount();
-      await replica.queue.enqueueWrite({ kind: 'updateAccount', changes: normalizeFields(changes) });
+      await replica.queue.enqueueWrite({
+        kind: 'updateAccount',
+        changes: normalizeFields(changes),
+      });
       void synchronizer.syncAll();
     },
     listArticleNotes: async () => lifecycle.current?.replica.account.listArticleNotes() ?? [],
@@ -29,7 +38,10 @@ function createAccountMethods(lifecycle: AccountLifecycle): AccountMethods {
 }
 
 function createRecordWriter(lifecycle: AccountLifecycle): RecordWriter {
-  async function enqueueAndSync<Result>(householdId: string, enqueue: (replica: Replica) => Promise<Result>): Promise<Result> {
+  async function enqueueAndSync<Result>(
+    householdId: string,
+    enqueue: (replica: Replica) => Promise<Result>,
+  ): Promise<Result> {
     const { replica, synchronizer } = lifecycle.requireAccount();
     const result = await enqueue(replica);
     void synchronizer.syncHousehold(householdId);
@@ -38,11 +50,17 @@ function createRecordWriter(lifecycle: AccountLifecycle): RecordWriter {
 
   return {
     createRecord: (householdId, collection, fields) =>
-      enqueueAndSync(householdId, (replica) => enqueueCreate(replica, { householdId, collection }, fields)),
+      enqueueAndSync(householdId, (replica) =>
+        enqueueCreate(replica, { householdId, collection }, fields),
+      ),
     updateRecord: (householdId, collection, record, changes) =>
-      enqueueAndSync(householdId, (replica) => enqueueUpdate(replica, { householdId, collection }, record, changes)),
+      enqueueAndSync(householdId, (replica) =>
+        enqueueUpdate(replica, { householdId, collection }, record, changes),
+      ),
     deleteRecord: (householdId, collection, record) =>
-      enqueueAndSync(householdId, ({ queue }) => queue.enqueueWrite(buildRecordWrite('delete', { householdId, collection }, record))),
+      enqueueAndSync(householdId, ({ queue }) =>
+        queue.enqueueWrite(buildRecordWrite('delete', { householdId, collection }, record)),
+      ),
   };
 }
 
@@ -60,9 +78,11 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       await replica.queue.retryRejectedWrite(id, (write) => renewUpdatedAt(replica, write));
       void synchronizer.syncAll();
     },
-    dismissRejectedWrite: async (id) => lifecycle.requireAccount().replica.queue.dismissRejectedWrite(id),
+    dismissRejectedWrite: async (id) =>
+      lifecycle.requireAccount().replica.queue.dismissRejectedWrite(id),
     listPendingWrites: () => lifecycle.current?.replica.queue.listPendingWrites() ?? [],
-    syncHousehold: async (householdId) => lifecycle.current?.synchronizer.syncHousehold(householdId) ?? NOT_SYNCED,
+    syncHousehold: async (householdId) =>
+      lifecycle.current?.synchronizer.syncHousehold(householdId) ?? NOT_SYNCED,
     syncAll: async () => lifecycle.current?.synchronizer.syncAll() ?? NOT_SYNCED,
     subscribeToChanges: outputs.recordChanges.subscribe,
     subscribeToArticleNotes: outputs.articleNoteChanges.subscribe,

@@ -94,7 +94,8 @@ export class Synchronizer {
         return true;
       } catch (error) {
         // The store already shows the expected errors.
-        if (!EXPECTED_ERRORS.some((type) => error instanceof type)) console.error('Sync step failed', error);
+        if (!EXPECTED_ERRORS.some((type) => error instanceof type))
+          console.error('Sync step failed', error);
         this.recordFailure();
         return false;
       }
@@ -116,7 +117,10 @@ export class Synchronizer {
 
     this.runningSyncCount -= 1;
     const hasRecovered = isSynced && store.getState().storageError === previousError;
-    this.replica.setState({ isSyncing: this.runningSyncCount > 0, ...(hasRecovered && { storageError: null }) });
+    this.replica.setState({
+      isSyncing: this.runningSyncCount > 0,
+      ...(hasRecovered && { storageError: null }),
+    });
     return { isSynced };
   }
 }

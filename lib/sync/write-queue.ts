@@ -51,7 +51,9 @@ export class WriteQueue {
   }
 
   listRejectedWrites(): RejectedWrite[] {
-    return this.items.flatMap(({ id, write, rejection }) => (rejection ? { id, write, ...rejection } : []));
+    return this.items.flatMap(({ id, write, rejection }) =>
+      rejection ? { id, write, ...rejection } : [],
+    );
   }
 
   enqueueWrite(write: Write): Promise<void> {
@@ -94,7 +96,10 @@ export class WriteQueue {
     return this.changeRejectedItem(id, (item) => this.removeItem(item));
   }
 
-  private changeRejectedItem(id: string, changeItem: (item: QueueItem) => Promise<void>): Promise<void> {
+  private changeRejectedItem(
+    id: string,
+    changeItem: (item: QueueItem) => Promise<void>,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const rejectedItem = this.items.find((item) => item.id === id && item.rejection);
       if (rejectedItem) await changeItem(rejectedItem);
