@@ -26,6 +26,7 @@ describe('listScanFills', () => {
     ['weight', 'Wt: 4 lb 6 oz Temp: 101.3 F', '4 lb 6 oz'],
     ['weight', 'Weight: .9 kg', '.9 kg'],
     ['temperature', 'Wt: 4 lb 6 oz Temp: 101.3 F', '38.5 °C'],
+    ['temperature', 'T 39,6°C', '39.6 °C'],
     ['respRate', 'HR: 210 RR: 48', '48 /min'],
     ['date', 'Date: 2026-05-17', 'May 17, 2026'],
     ['date', 'Invoice 12 17.05.26', 'May 17, 2026'],
@@ -53,6 +54,9 @@ describe('listScanFills', () => {
   it.each<[ScanTarget, string]>([
     ['weight', 'Heart rate: 177 bpm'],
     ['weight', 'Weight: l847 g'],
+    ['weight', 'Weight: l.847 kg'],
+    ['heartRate', 'HR: 21O'],
+    ['temperature', 'Temp: 38.S C'],
     ['date', '31/02/2027'],
     ['temperature', 'Temperature: 3B.6 C'],
     ['diagnoses', 'Diagnosis:'],

@@ -7,9 +7,10 @@ import { parseFrequency } from '@/lib/vet-records/frequency';
 import { parseRate, type RateName } from '@/lib/vet-records/vitals';
 
 const BARE_NUMBER_PATTERN = /^[\d.,]+$/;
+// Both patterns match whole tokens only, so that a misread "l.847 kg" or "21O" yields no number.
 const WEIGHT_PATTERN =
-  /\.?\b\d[\d.,]*(?: \d{3})? ?(?:(?:lbs?|pounds?)(?: ?[\d.]+ ?oz)?|kgs?|g|grams|oz)\b(?!\/)/gi;
-const NUMBER_PATTERN = /\b\d+(?:[.,]\d+)?/g;
+  /(?<![^\s:(=])\.?\d[\d.,]*(?: \d{3})? ?(?:(?:lbs?|pounds?)(?:\.?,? ?[\d.]+ ?oz)?|kgs?|g|grams|oz)\b(?!\/)/gi;
+const NUMBER_PATTERN = /(?<![^\s:(=])\d+(?:[.,]\d+)?(?=°?(?:c|f|[br]pm|\/min)?[.,;)]?(?:\s|$))/gi;
 
 /** Lists the valid weights in `text`. A number without a unit yields one for each possible unit. */
 export function listPossibleWeights(

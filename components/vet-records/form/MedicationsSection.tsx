@@ -4,6 +4,8 @@ import { useController, useFormContext } from 'react-hook-form';
 import { ListSection } from '@/components/vet-records/form/ListSection';
 import { MedicationFields } from '@/components/vet-records/form/MedicationFields';
 import { MedicationRow } from '@/components/vet-records/MedicationRow';
+import { useToast } from '@/hooks/ui/useToast';
+import { useRecords } from '@/hooks/useRecords';
 import { useOfferSource } from '@/hooks/vet-records/useOfferSource';
 import type { Medication } from '@/lib/api/types';
 import {
@@ -21,13 +23,15 @@ export function MedicationsSection({
   rabbitId,
   suggestions,
 }: MedicationsSectionProps): ReactElement {
-  const { control, trigger } = useFormContext<VetRecordFormValues>();
+  const { control, getValues, trigger } = useFormContext<VetRecordFormValues>();
   const {
     field,
     formState: { errors },
   } = useController({ control, name: 'medications' });
   const { value: medications, onChange } = field;
   const record = useOfferSource(rabbitId);
+  const { data: reminders } = useRecords('reminders');
+  const showToast = useToast();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
   function addMedication(): void {
@@ -44,6 +48,13 @@ export function MedicationsSection({
   function removeMedication(medication: Medication): void {
     onChange(medications.filter((other) => other !== medication));
     setEditedIndex(null);
+    if (isBlankMedication(medication)) return;
+    const hasReminder = reminders?.some(({ medicationId }) => medicationId === medication.id);
+    const restoreMedication = (): void => onChange([...getValues('medications'), medication]);
+    showToast({
+      message: hasReminder ? 'Medication removed. Its reminder is still on.' : 'Medication removed',
+      actions: [{ label: 'Undo', onPress: restoreMedication }],
+    });
   }
 
   function finishEditing(medication: Medication): void {

@@ -59,7 +59,8 @@ def find_glyphs(contrast: MatLike) -> Glyphs | None:
     otsu_threshold, _ = cv2.threshold(contrast, 0, 255, cv2.THRESH_OTSU)
     threshold = max(otsu_threshold, MIN_GLYPH_CONTRAST)
     is_foreground = contrast > threshold
-    count, labels, stats, _ = cv2.connectedComponentsWithStats(is_foreground.astype(np.uint8))
+    count, label_image, stats, _ = cv2.connectedComponentsWithStats(is_foreground.astype(np.uint8))
+    labels = np.asarray(label_image, np.int32)
     peaks = np.zeros(count, np.uint8)
     np.maximum.at(peaks, labels[is_foreground], contrast[is_foreground])
 
