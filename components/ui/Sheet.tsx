@@ -3,12 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { IconButton } from '@/components/ui/IconButton';
 import { SHEET_HANDLE_HEIGHT, SheetModal } from '@/components/ui/SheetModal';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
-import { MAX_FIXED_BAR_FONT_SCALE } from '@/constants/typography';
 import { DISCARD_CHANGES_OPTIONS, useConfirm } from '@/hooks/ui/useConfirm';
 import { useHardwareBack } from '@/hooks/ui/useHardwareBack';
 
@@ -65,15 +64,7 @@ export function Sheet({
         style={{ maxHeight, paddingBottom }}
       >
         <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          <HeaderTitle title={title} />
           <IconButton icon="close" label="Close" onPress={requestClose} />
         </View>
         <SheetScrollView
@@ -96,6 +87,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     paddingLeft: SPACING.lg,
   },
-  title: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

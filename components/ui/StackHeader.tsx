@@ -3,11 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
-import { MAX_FIXED_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 interface StackHeaderProps {
@@ -35,15 +34,7 @@ export function StackHeader({
     <View style={{ paddingTop: insets.top, backgroundColor: colors[backgroundColor] }}>
       <View style={styles.row}>
         <IconButton {...BACK_BUTTONS[backButton]} color="onSurface" onPress={navigation.goBack} />
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <HeaderTitle title={title} />
         {accessory}
       </View>
     </View>
@@ -59,5 +50,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingVertical: 10,
   },
-  title: { flex: 1 },
 });
