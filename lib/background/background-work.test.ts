@@ -27,3 +27,12 @@ it('extends the schedule in a new process that cannot reach the server', async (
 
   expect(listScheduled().map(({ triggerAt }) => triggerAt)).toContain(buildInstant(18, '08:00'));
 });
+
+it('transfers queued media', async () => {
+  const { services } = await createNotificationApp();
+  const syncMediaSpy = jest.spyOn(services.media, 'syncMedia');
+
+  await runBackgroundSync(services);
+
+  expect(syncMediaSpy).toHaveBeenCalled();
+});

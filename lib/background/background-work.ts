@@ -8,10 +8,13 @@ export async function runBackgroundSync({
   session,
   syncEngine,
   notificationReconciler,
+  media,
 }: Services): Promise<SyncResult> {
   await session.restoreSession();
   const result = await syncEngine.syncAll();
   await notificationReconciler.reconcile();
+  // Transfers run last, because the system can end the task before they finish.
+  await media.syncMedia();
   return result;
 }
 
