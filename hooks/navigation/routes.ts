@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ArticleId } from '@/constants/resources/article-types';
 import type { Invite, Member, Reminder, VetContact } from '@/lib/api/types';
 
 export type RabbitTabName = 'logs' | 'trends' | 'reminders' | 'vet' | 'photos' | 'milestones';
@@ -48,7 +49,7 @@ export type RootStackParamList = {
   PhotoViewer: { rabbitId: string; photoId: string };
   MilestoneForm: { rabbitId: string; milestoneId?: string };
 
-  Article: { articleId: string };
+  Article: { articleId: ArticleId };
   FoodLookup: { query?: string } | undefined;
 
   VetContactForm: { vetContactId?: string; kind?: VetContact['kind'] } | undefined;
