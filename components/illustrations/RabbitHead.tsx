@@ -6,7 +6,7 @@ import { RabbitFace } from '@/components/illustrations/RabbitFace';
 import { COAT_COLORS } from '@/constants/illustration-colors';
 import type { RabbitAppearance } from '@/lib/rabbits/rabbit-appearance';
 
-interface RabbitHeadProps {
+export interface RabbitHeadProps {
   appearance: RabbitAppearance;
   isAsleep?: boolean;
 }
