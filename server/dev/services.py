@@ -2,15 +2,20 @@
 
 from collections.abc import Callable
 from concurrent.futures import Executor, Future, ThreadPoolExecutor
+from pathlib import Path
+from threading import Thread
 from typing import ParamSpec, TypeVar
+from urllib.parse import quote
 
-from celery.beat import EmbeddedService, Scheduler
+from celery.beat import Scheduler, Service
 from celery.canvas import Signature
 from flask import Flask, current_app
 from flask_mail import Message
 from socketio import Manager
 
 from hayloft.services import Services
+
+INBOX_DIRECTORY = Path(__file__).parents[2] / "build" / "inbox"
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -46,11 +51,15 @@ class InMemoryMailTransport:
 
 
 class FakeMailTransport:
-    """Prints the text part of each mail to the terminal."""
+    """Prints each mail's text, and saves each recipient's latest HTML in INBOX_DIRECTORY."""
 
     def send(self, message: Message) -> None:
-        header = f"Mail to {message.recipients[0]}: {message.subject}"
+        recipient = str(message.recipients[0])
+        header = f"Mail to {recipient}: {message.subject}"
         print(f"\n{header}\n{'-' * len(header)}\n{message.body}", flush=True)
+        INBOX_DIRECTORY.mkdir(parents=True, exist_ok=True)
+        html_path = INBOX_DIRECTORY / f"{quote(recipient, safe='@')}.html"
+        html_path.write_text(message.html or "", encoding="utf-8")
 
 
 def create_dev_services() -> Services:
@@ -76,4 +85,4 @@ def start_periodic_tasks(app: Flask) -> None:
     celery_app = app.extensions["celery"]
     celery_app.conf.update(task_always_eager=True, broker_url="memory://")
     celery_app.loader.import_default_modules()
-    EmbeddedService(celery_app, thread=True, scheduler_cls=Scheduler).start()
+    Thread(target=Service(celery_app, scheduler_cls=Scheduler).start, daemon=True).start()

@@ -2,7 +2,7 @@
 
 from urllib.parse import urlsplit
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 
 
 def init_security(app: Flask) -> None:
@@ -25,6 +25,9 @@ def init_security(app: Flask) -> None:
     def add_default_headers(response: Response) -> Response:
         for name, value in headers.items():
             response.headers.setdefault(name, value)
+        if request.endpoint == "static":
+            # Mail clients load the font from another origin.
+            response.access_control_allow_origin = "*"
         return response
 
 

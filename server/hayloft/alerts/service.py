@@ -22,7 +22,9 @@ def raise_alert_if_urgent(log: LogEntry) -> None:
 
     The caller holds the household's lock.
     """
-    if not is_urgent_log(log.data, log.at, log.created_at) or db.session.get(UrgentAlert, log.id):
+    if not is_urgent_log(log.data, log.at, log.created_at):
+        return
+    if db.session.get(UrgentAlert, log.id) is not None:
         return
     db.session.add(UrgentAlert(log_id=log.id))
     reporter = get_current_user()

@@ -16,7 +16,7 @@ blueprint = PageBlueprint("app_links", __name__)
 
 @blueprint.get("/join/<code>")
 def show_invite_link(code: str) -> Page:
-    """Show an invite code. Nothing is looked up, so the page does not reveal whether it is valid."""
+    """Show an invite code. Nothing is looked up, so the page does not reveal its validity."""
     code = code.upper().replace("-", "")
     if not INVITE_CODE_PATTERN.fullmatch(code):
         description = "Ask for the 8-character invite code, and enter it in Hayloft."

@@ -51,7 +51,6 @@ def _build_redis_config(redis_url: str) -> dict[str, object]:
             # The worker waits for Redis indefinitely instead of exiting.
             "broker_connection_max_retries": None,
             "task_time_limit": 30 * 60,
-            "worker_hijack_root_logger": False,
         },
         "RATELIMIT_STORAGE_URI": redis_url,
         "RATELIMIT_STORAGE_OPTIONS": REQUEST_REDIS_OPTIONS,

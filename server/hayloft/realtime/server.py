@@ -13,7 +13,7 @@ MAX_PACKET_BYTES = 4096
 
 
 def init_realtime(app: Flask, services: Services) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="threading",
         client_manager=services.socket_manager,
