@@ -4,8 +4,8 @@ from collections.abc import Callable
 from http import HTTPStatus
 from typing import Any, NoReturn, TypeVar
 
-import flask_smorest
 from flask import Request
+from flask_smorest.blueprint import Blueprint as BaseBlueprint
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 
@@ -31,7 +31,7 @@ class ArgumentsParser(FlaskParser):
         raise ValidationError(messages)
 
 
-class Blueprint(flask_smorest.Blueprint):
+class Blueprint(BaseBlueprint):
     ARGUMENTS_PARSER = ArgumentsParser()
 
     def errors(self, *statuses: int) -> Callable[[View], View]:

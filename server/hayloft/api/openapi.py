@@ -46,7 +46,10 @@ class OperationDefaultsPlugin(BasePlugin):
     """Names each operation after its endpoint and adds the errors that follow from its shape."""
 
     def operation_helper(
-        self, _path: str | None = None, operations: dict[str, Any] | None = None, **kwargs: Any
+        self,
+        path: str | None = None,  # noqa: ARG002
+        operations: dict[str, Any] | None = None,
+        **kwargs: Any,
     ) -> None:
         view_name = kwargs["rule"].endpoint.rpartition(".")[2]
         for operation in (operations or {}).values():

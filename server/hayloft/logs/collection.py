@@ -33,10 +33,10 @@ def _load_data(log_type: str, data: object) -> object:
 
 
 LOGS = LogCollection(
-    model=LogEntry,
-    schema=LogEntrySchema,
-    create_schema=LogEntryCreateSchema,
-    update_schema=LogEntryUpdateSchema,
+    LogEntry,
+    LogEntrySchema,
+    LogEntryCreateSchema,
+    LogEntryUpdateSchema,
     parent=RABBIT_PARENT,
     has_expiry_grace=True,
 )

@@ -16,9 +16,9 @@ class RabbitCollection(Collection[Rabbit]):
 
 
 RABBITS = RabbitCollection(
-    model=Rabbit,
-    schema=RabbitSchema,
-    create_schema=RabbitCreateSchema,
-    update_schema=RabbitUpdateSchema,
+    Rabbit,
+    RabbitSchema,
+    RabbitCreateSchema,
+    RabbitUpdateSchema,
     writer_roles=OWNER_ROLES,
 )

@@ -1,6 +1,6 @@
 """The description of one record collection, with hooks for the rules that are particular to it."""
 
-from dataclasses import dataclass
+from dataclasses import KW_ONLY, dataclass
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
@@ -30,13 +30,14 @@ class Parent(NamedTuple):
 RABBIT_PARENT = Parent(Rabbit, "rabbit_id")
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(frozen=True)
 class Collection(Generic[Model]):
     model: type[Model]
     schema: type[Schema]
     create_schema: type[Schema]
     # None if the records are immutable.
     update_schema: type[Schema] | None = None
+    _: KW_ONLY
     parent: Parent | None = None
     writer_roles: frozenset[Role] = WRITER_ROLES
     # Whether a member whose access has expired can deliver records created before the expiry.

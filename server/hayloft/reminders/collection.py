@@ -52,16 +52,16 @@ class ReminderEventCollection(Collection[ReminderEvent]):
 
 
 REMINDERS = ReminderCollection(
-    model=Reminder,
-    schema=ReminderSchema,
-    create_schema=ReminderCreateSchema,
-    update_schema=ReminderUpdateSchema,
+    Reminder,
+    ReminderSchema,
+    ReminderCreateSchema,
+    ReminderUpdateSchema,
 )
 
 REMINDER_EVENTS = ReminderEventCollection(
-    model=ReminderEvent,
-    schema=ReminderEventSchema,
-    create_schema=ReminderEventCreateSchema,
+    ReminderEvent,
+    ReminderEventSchema,
+    ReminderEventCreateSchema,
     parent=Parent(Reminder, "reminder_id"),
     has_expiry_grace=True,
 )
