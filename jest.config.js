@@ -56,6 +56,8 @@ module.exports = {
       ...baseProject,
       displayName: 'integration',
       testMatch: ['**/*.integration.test.ts'],
+      globalSetup: '<rootDir>/dev/testing/flask-server-setup.ts',
+      globalTeardown: '<rootDir>/dev/testing/flask-server-teardown.ts',
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -44,7 +44,8 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
+    // Without a GPU, emulated GPU compositing is many times slower than software compositing.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

@@ -42,7 +42,9 @@ export function RejectedWriteSection({ rejected }: { rejected: RejectedWrite }):
       </View>
       <Badge tone="error" label={REJECTION_MESSAGES[rejected.reason]} />
       <View style={styles.actions}>
-        <Button isCompact variant="outlined" label="Retry" onPress={retryWrite} />
+        {rejected.reason !== 'deleted' && (
+          <Button isCompact variant="outlined" label="Retry" onPress={retryWrite} />
+        )}
         <Button
           isCompact
           variant="text"

@@ -42,4 +42,6 @@ export async function waitForSync({ services }: TestApp) {
 
 export async function advanceClock({ clock }: TestApp, durationMs: number) {
   await act(async () => clock.advanceBy(durationMs));
+  // Runs the overdue timers that effects set in response.
+  await act(async () => clock.advanceBy(0));
 }

@@ -3,6 +3,7 @@ import { FakeImageCompressionService } from '@/dev/fakes/fake-image-compression-
 import { FakeImagePickerService } from '@/dev/fakes/fake-image-picker-service';
 import { FakeLifecycleService } from '@/dev/fakes/fake-lifecycle-service';
 import { FakeNotificationService } from '@/dev/fakes/fake-notification-service';
+import { FakeOcrService } from '@/dev/fakes/fake-ocr-service';
 import { FakePushService } from '@/dev/fakes/fake-push-service';
 import { FakeRealtimeService } from '@/dev/fakes/fake-realtime-service';
 import { FakeSharingService } from '@/dev/fakes/fake-sharing-service';
@@ -68,6 +69,7 @@ export function createTestApp(options: TestAppOptions = {}) {
     locale: { getSettings: () => ({ ...LOCALE_SETTINGS, ...options.locale }) },
     mediaFiles: new InMemoryMediaFileService(),
     notifications: new FakeNotificationService(clock),
+    ocr: new FakeOcrService(),
     push: new FakePushService(),
     realtime: new FakeRealtimeService(),
     sharing: new FakeSharingService(),
@@ -79,6 +81,7 @@ export function createTestApp(options: TestAppOptions = {}) {
     ...fakes,
     apiUrl: IN_MEMORY_BASE_URL,
     httpAdapter: server.adapter,
+    createOcrService: () => fakes.ocr,
     createPushService: () => fakes.push,
   });
   return { clock, fakes, server, services };

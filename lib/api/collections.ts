@@ -30,12 +30,15 @@ export interface CreateBodies {
   alertResolutions: Schemas['AlertResolutionCreate'];
 }
 
+/** The sync engine adds `updatedAt`. */
+type Changes<Body> = Omit<Body, 'updatedAt'>;
+
 export interface UpdateBodies {
-  rabbits: Schemas['RabbitUpdate'];
-  logs: Schemas['LogEntryUpdate'];
-  reminders: Schemas['ReminderUpdate'];
-  vetRecords: Schemas['VetRecordUpdate'];
-  photos: Schemas['PhotoUpdate'];
-  milestones: Schemas['MilestoneUpdate'];
-  vetContacts: Schemas['VetContactUpdate'];
+  rabbits: Changes<Schemas['RabbitUpdate']>;
+  logs: Changes<Schemas['LogEntryUpdate']>;
+  reminders: Changes<Schemas['ReminderUpdate']>;
+  vetRecords: Changes<Schemas['VetRecordUpdate']>;
+  photos: Changes<Schemas['PhotoUpdate']>;
+  milestones: Changes<Schemas['MilestoneUpdate']>;
+  vetContacts: Changes<Schemas['VetContactUpdate']>;
 }

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/constants/durations';
 import { ApiError, convertAxiosError } from '@/lib/api/api-error';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const STATUS_NO_CONTENT = 204;
+const EMPTY_BODY_STATUSES = [202, 204];
 
 export interface HttpClientOptions {
   baseUrl: string;
@@ -19,7 +19,8 @@ export function buildAuthorizationHeaders(token: string | null): Record<string, 
 
 // A captive portal answers 200 with HTML, which must not acknowledge a queued write.
 function requireJsonBody(response: AxiosResponse): AxiosResponse {
-  if (response.status === STATUS_NO_CONTENT || typeof response.data === 'object') return response;
+  const isEmpty = EMPTY_BODY_STATUSES.includes(response.status) && !response.data;
+  if (isEmpty || typeof response.data === 'object') return response;
   throw new ApiError({
     kind: 'unreachable',
     message: `Expected a JSON body from ${response.config.url} with status ${response.status}`,

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type AppLink =
-  { screen: 'today'; logType?: string } | { screen: 'urgent' } | { screen: 'join'; code: string };
+  | { screen: 'today'; householdId?: string; logType?: string }
+  | { screen: 'urgent' }
+  | { screen: 'join'; code: string };
 
 const LINK_PATTERN = /\/(today|urgent|join)\/?(?:\?(.*))?$/;
 
@@ -11,7 +13,11 @@ export function parseAppLink(url: string): AppLink | null {
   const parameters = new URLSearchParams(query);
   switch (screen) {
     case 'today':
-      return { screen, logType: parameters.get('logType') ?? undefined };
+      return {
+        screen,
+        householdId: parameters.get('householdId') ?? undefined,
+        logType: parameters.get('logType') ?? undefined,
+      };
     case 'urgent':
       return { screen };
     case 'join':

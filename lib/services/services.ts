@@ -13,6 +13,7 @@ import type { ImageCompressionService } from '@/lib/services/image-compression-s
 import type { ImagePickerService } from '@/lib/services/image-picker-service';
 import type { MediaFileService } from '@/lib/services/media-file-service';
 import type { NotificationService } from '@/lib/services/notification-service';
+import type { OcrService } from '@/lib/services/ocr-service';
 import type { PushService } from '@/lib/services/push-service';
 import type { SharingService } from '@/lib/services/sharing-service';
 import type { ShortcutService } from '@/lib/services/shortcut-service';
@@ -47,6 +48,7 @@ export interface Adapters {
   shortcuts: ShortcutService;
   storage: KeyValueStorage;
   widget: WidgetService;
+  createOcrService(apiClient: ApiClient, mediaFiles: MediaFileService): OcrService;
   createPushService(dependencies: Pick<Services, 'apiClient' | 'realtime'>): PushService;
 }
 
@@ -56,6 +58,7 @@ export interface Services extends Adapters {
   links: LinkQueue;
   media: MediaManager;
   notificationReconciler: NotificationReconciler;
+  ocr: OcrService;
   preferences: PreferencesStore;
   push: PushService;
   session: Session;
@@ -82,6 +85,7 @@ export function createServices(adapters: Adapters): Services {
     links: createLinkQueue(),
     media,
     notificationReconciler: createNotificationReconciler({ ...core, session }),
+    ocr: adapters.createOcrService(apiClient, adapters.mediaFiles),
     push,
     session,
   };

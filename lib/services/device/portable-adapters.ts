@@ -6,6 +6,7 @@ import { deviceAuthorizationService } from '@/lib/services/device/authorization-
 import { createDeviceImageCompressionService } from '@/lib/services/device/image-compression-service';
 import { deviceLifecycleService } from '@/lib/services/device/lifecycle-service';
 import { deviceLocaleService } from '@/lib/services/device/locale-service';
+import { createHttpOcrService } from '@/lib/services/ocr-service';
 import type { Adapters } from '@/lib/services/services';
 import { systemClock } from '@/lib/time/clock';
 
@@ -31,6 +32,7 @@ export function createPortableAdapters(): Omit<Adapters, EntryPointAdapterName> 
     lifecycle: deviceLifecycleService,
     locale: deviceLocaleService,
     realtime: createSocketClient(apiUrl),
+    createOcrService: createHttpOcrService,
     createPushService: (dependencies) =>
       createApiPushService({ ...dependencies, platform: Platform.OS }),
   };
