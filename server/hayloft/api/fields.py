@@ -2,13 +2,13 @@
 
 import re
 from collections.abc import Iterable
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from typing import Any
 from zoneinfo import available_timezones
 
 from marshmallow import ValidationError, fields, validate
 
-from hayloft.clock import normalize_instant
+from hayloft.clock import format_instant, normalize_instant
 
 MIN_YEAR = 1970
 MAX_YEAR = 2200
@@ -67,7 +67,7 @@ class Instant(fields.AwareDateTime):
     """An ISO 8601 date-time with an offset, loaded as UTC with millisecond resolution."""
 
     def _serialize(self, value: datetime | None, *_args: Any, **_kwargs: Any) -> str | None:
-        return value.astimezone(UTC).isoformat().replace("+00:00", "Z") if value else None
+        return format_instant(value) if value else None
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
         instant = super()._deserialize(*args, **kwargs)

@@ -6,11 +6,11 @@ so a row written during the scan is delivered by the next one, possibly for the 
 """
 
 from itertools import dropwhile
-from typing import Any
 
+from orjson import Fragment
 from sqlalchemy import bindparam, select
 
-from hayloft.clock import get_current_time
+from hayloft.clock import format_instant, get_current_time
 from hayloft.extensions import db
 from hayloft.households.access import Actor
 from hayloft.households.models import Household
@@ -19,7 +19,7 @@ from hayloft.sync.models import Tombstone
 from hayloft.sync.schemas import DeletionSchema
 from hayloft.sync.sources import CHANGE_SOURCES, Source
 
-RowsBySource = dict[str, list[dict[str, Any]]]
+RowsBySource = dict[str, list[Fragment]]
 
 DELETION_SOURCE = Source(Tombstone, DeletionSchema)
 SOURCES = [*CHANGE_SOURCES, DELETION_SOURCE]
@@ -30,7 +30,7 @@ SELECT_SYNC_STATE = select(Household.sync_epoch, Household.latest_revision).wher
 
 
 def build_sync_page(actor: Actor, since: str | None, page_size: int) -> dict[str, object]:
-    """Return the JSON of a SyncPage with at most `page_size` rows."""
+    """Return a SyncPage with at most `page_size` rows, for orjson to serialize."""
     state = db.session.execute(SELECT_SYNC_STATE, {"household_id": actor.household_id}).one()
     epoch, latest_revision = str(state.sync_epoch), state.latest_revision
     cursor = decode_cursor(since) if since else Cursor(epoch, revision=0, target_revision=0)
@@ -46,7 +46,7 @@ def build_sync_page(actor: Actor, since: str | None, page_size: int) -> dict[str
     return {
         "cursor": encode_cursor(cursor),
         "hasMore": cursor.revision < latest_revision,
-        "serverTime": get_current_time(),
+        "serverTime": format_instant(get_current_time()),
         "changes": {source.key: rows.get(source.key, []) for source in CHANGE_SOURCES},
         "deletions": rows.get(DELETION_SOURCE.key, []),
     }

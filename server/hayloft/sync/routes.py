@@ -23,4 +23,4 @@ def get_sync_page(query: dict[str, str], household_id: UUID) -> Response:
     begin_snapshot()
     actor = require_member(household_id)
     page = build_sync_page(actor, query.get("since"), current_app.config["SYNC_PAGE_SIZE"])
-    return Response(orjson.dumps(page, option=orjson.OPT_UTC_Z), mimetype="application/json")
+    return Response(orjson.dumps(page), mimetype="application/json")

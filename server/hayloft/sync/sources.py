@@ -1,9 +1,9 @@
 """The tables that sync reads, in delivery order."""
 
-from typing import Any
 from uuid import UUID
 
 from marshmallow import Schema
+from orjson import Fragment
 from sqlalchemy import Text, bindparam, cast, select, tuple_
 
 from hayloft.extensions import db
@@ -14,7 +14,7 @@ from hayloft.invites.models import Invite
 from hayloft.invites.schemas import InviteSchema
 from hayloft.members.schemas import MemberSchema
 from hayloft.records.registry import COLLECTIONS
-from hayloft.sync.columns import list_json_columns
+from hayloft.sync.columns import select_row_json
 from hayloft.sync.cursors import Position
 from hayloft.sync.models import SyncedModel, get_sync_key
 
@@ -30,11 +30,14 @@ class Source:
         self.schema = schema
         self.reader_roles = reader_roles
 
-        columns = list_json_columns(model, schema)
-        self._field_names = [column.name for column in columns]
         sort_key = (model.revision, model.created_at, model.id)
         select_rows = (
-            select(*columns, model.revision, cast(model.id, Text).label("row_id"))
+            select(
+                select_row_json(model, schema),
+                model.revision,
+                cast(model.created_at, Text),
+                cast(model.id, Text),
+            )
             .where(model.household_id == bindparam("household_id"))
             .order_by(*sort_key)
             .limit(bindparam("limit"))
@@ -47,8 +50,8 @@ class Source:
 
     def read_rows(
         self, household_id: UUID, after: int | Position, limit: int
-    ) -> tuple[list[dict[str, Any]], Position | None]:
-        """Read the rows after a revision or a position.
+    ) -> tuple[list[Fragment], Position | None]:
+        """Read the JSON of the rows after a revision or a position.
 
         If there are `limit` rows, more may follow, and the last row's position is returned too.
         """
@@ -61,12 +64,11 @@ class Source:
                 self._select_after_revision, parameters | {"revision": after}
             )
         rows = result.all()
-        # zip drops the trailing sort key columns.
-        records = [dict(zip(self._field_names, row, strict=False)) for row in rows]
+        records = [Fragment(row[0]) for row in rows]
         if len(rows) < limit:
             return records, None
-        last = rows[-1]
-        return records, Position(self.key, last.revision, last.createdAt.isoformat(), last.row_id)
+        _, *sort_key = rows[-1]
+        return records, Position(self.key, *sort_key)
 
 
 CHANGE_SOURCES = [

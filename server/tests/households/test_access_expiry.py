@@ -37,7 +37,7 @@ def run_expiry_job():
 def test_invite_passes_its_end_date_to_the_member(sitter_code, outsider_client):
     summary = join_household(outsider_client, sitter_code).json
 
-    assert summary["accessExpiresAt"] == "2027-01-16T23:00:00Z"
+    assert summary["accessExpiresAt"] == "2027-01-16T23:00:00.000Z"
 
 
 def test_code_expires_with_the_access_that_it_grants(sitter_code, outsider_client, time_machine):

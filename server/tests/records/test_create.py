@@ -65,9 +65,9 @@ def test_client_timestamps_are_kept(owner_records):
 @pytest.mark.parametrize("field_name", ["createdAt", "updatedAt"])
 @pytest.mark.time_machine(datetime(2027, 1, 9, 12, tzinfo=UTC), tick=False)
 def test_future_timestamp_is_capped_at_the_server_time(owner_records, field_name):
-    log = owner_records.create("logs", **{field_name: "2028-01-09T12:00:00Z"})
+    log = owner_records.create("logs", **{field_name: "2028-01-09T12:00:00.000Z"})
 
-    assert log[field_name] == "2027-01-09T12:00:00Z"
+    assert log[field_name] == "2027-01-09T12:00:00.000Z"
 
 
 def test_id_used_in_another_household_returns_409(owner_records):

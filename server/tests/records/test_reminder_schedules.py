@@ -8,10 +8,10 @@ from hayloft.reminders.schedules import load_open_events
 from tests.support.factories import ReminderEventFactory, ReminderFactory
 
 NOW = datetime(2027, 1, 9, 8, 30, tzinfo=UTC)
-FIRST_DUE_AT = "2027-01-09T07:00:00Z"
-SECOND_DUE_AT = "2027-01-10T07:00:00Z"
+FIRST_DUE_AT = "2027-01-09T07:00:00.000Z"
+SECOND_DUE_AT = "2027-01-10T07:00:00.000Z"
 COMPLETION = {"action": "completed"}
-SNOOZE = {"action": "snoozed", "snoozeUntil": "2027-01-09T09:30:00Z"}
+SNOOZE = {"action": "snoozed", "snoozeUntil": "2027-01-09T09:30:00.000Z"}
 
 pytestmark = pytest.mark.time_machine(NOW)
 
@@ -93,17 +93,17 @@ def test_paused_reminder_is_inactive(owner_records, reminder):
 def test_moving_the_time_does_not_reopen_a_completed_dose(owner_records, reminder, add_event):
     add_event(COMPLETION)
 
-    response = owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T09:00:00Z")
+    response = owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T09:00:00.000Z")
 
-    assert response.json["nextDueAt"] == "2027-01-10T09:00:00Z"
+    assert response.json["nextDueAt"] == "2027-01-10T09:00:00.000Z"
 
 
 def test_moving_the_time_clears_a_snooze(owner_records, reminder, add_event):
     add_event(SNOOZE)
 
-    response = owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T11:00:00Z")
+    response = owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T11:00:00.000Z")
 
-    assert response.json["nextDueAt"] == "2027-01-09T11:00:00Z"
+    assert response.json["nextDueAt"] == "2027-01-09T11:00:00.000Z"
 
 
 def test_renaming_keeps_a_snooze(owner_records, reminder, add_event):
@@ -115,27 +115,30 @@ def test_renaming_keeps_a_snooze(owner_records, reminder, add_event):
 
 
 def test_schedule_effective_at_from_the_client_is_kept(owner_records, reminder):
-    changes = {"startAt": "2027-01-09T09:00:00Z", "scheduleEffectiveAt": "2027-01-12T00:00:00Z"}
+    changes = {
+        "startAt": "2027-01-09T09:00:00.000Z",
+        "scheduleEffectiveAt": "2027-01-12T00:00:00.000Z",
+    }
 
     response = owner_records.patch("reminders", reminder["id"], **changes)
 
-    assert response.json["nextDueAt"] == "2027-01-12T09:00:00Z"
+    assert response.json["nextDueAt"] == "2027-01-12T09:00:00.000Z"
 
 
 def test_completion_from_the_previous_schedule_resolves_the_moved_dose(
     owner_records, reminder, add_event, sync_reminder
 ):
-    owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T09:00:00Z")
+    owner_records.patch("reminders", reminder["id"], startAt="2027-01-09T09:00:00.000Z")
 
     add_event(COMPLETION)
 
-    assert sync_reminder()["nextDueAt"] == "2027-01-10T09:00:00Z"
+    assert sync_reminder()["nextDueAt"] == "2027-01-10T09:00:00.000Z"
 
 
 def test_zone_change_keeps_the_wall_clock_time(owner_client, household_path, sync_reminder):
     owner_client.patch(household_path, json={"timeZone": "America/New_York"})
 
-    assert sync_reminder()["nextDueAt"] == "2027-01-09T13:00:00Z"
+    assert sync_reminder()["nextDueAt"] == "2027-01-09T13:00:00.000Z"
 
 
 def test_zone_change_does_not_reopen_a_completed_dose(
@@ -145,7 +148,7 @@ def test_zone_change_does_not_reopen_a_completed_dose(
 
     owner_client.patch(household_path, json={"timeZone": "America/New_York"})
 
-    assert sync_reminder()["nextDueAt"] == "2027-01-10T13:00:00Z"
+    assert sync_reminder()["nextDueAt"] == "2027-01-10T13:00:00.000Z"
 
 
 def test_load_open_events_skips_resolved_history(rabbit):

@@ -5,7 +5,7 @@ import pytest
 from tests.support.factories import LogEntryFactory, RabbitFactory
 from tests.support.responses import get_error, list_invalid_fields
 
-STORED_AT = "2025-06-01T12:00:00Z"
+STORED_AT = "2025-06-01T12:00:00.000Z"
 
 
 @pytest.fixture
@@ -32,13 +32,13 @@ def test_latest_updated_at_wins(owner_records, log, updated_at, expected_notes):
 
 
 def test_patch_changes_only_the_given_fields(owner_records, log):
-    changes = {"notes": None, "updatedAt": "2025-06-02T12:00:00Z"}
+    changes = {"notes": None, "updatedAt": "2025-06-02T12:00:00.000Z"}
 
     assert owner_records.patch("logs", log["id"], **changes).json == log | changes
 
 
 def test_future_updated_at_does_not_block_later_edits(owner_records, log):
-    owner_records.patch("logs", log["id"], notes="Fast clock", updatedAt="2199-01-01T00:00:00Z")
+    owner_records.patch("logs", log["id"], notes="Fast clock", updatedAt="2199-01-01T00:00:00.000Z")
 
     assert owner_records.patch("logs", log["id"], notes="Later").json["notes"] == "Later"
 

@@ -22,7 +22,7 @@ VALID_FIELDS = [
     ("logs", {"type": "weight", "data": {"weightGrams": 12000}}),
     ("logs", {"type": "health", "data": {"tags": ["sneezing"], "severity": "mild"}}),
     ("reminders", {"repeat": {"kind": "weekly", "weekdays": [1, 7], "timesOfDay": ["08:00"]}}),
-    ("reminders", {"startAt": "2027-01-09T22:30:00Z", "endDate": "2027-01-09"}),
+    ("reminders", {"startAt": "2027-01-09T22:30:00.000Z", "endDate": "2027-01-09"}),
     ("vetRecords", {"medications": [MEDICATION], "diagnoses": ['Spurs, "mild" {left}', "NULL"]}),
     ("vetRecords", {"vitals": {"tempC": 41.25, "heartRate": 400}}),
     ("vetRecords", {"attachmentKeys": [str(uuid4()) for _ in range(10)]}),
@@ -52,7 +52,7 @@ INVALID_FIELDS = [
     ("reminders", {"repeat": {"kind": "everyNDays", "n": 0}}, "repeat.n"),
     ("reminders", {"repeat": {"kind": "everyNDays"}}, "repeat.n"),
     ("reminders", {"repeat": {"kind": "daily", "timesOfDay": ["24:00"]}}, "repeat.timesOfDay.0"),
-    ("reminders", {"startAt": "2027-01-09T23:30:00Z", "endDate": "2027-01-09"}, "endDate"),
+    ("reminders", {"startAt": "2027-01-09T23:30:00.000Z", "endDate": "2027-01-09"}, "endDate"),
     ("reminderEvents", {"action": "snoozed"}, "snoozeUntil"),
     ("vetRecords", {"vitals": {"tempC": 101.3}}, "vitals.tempC"),
     ("vetRecords", {"vitals": {"tempC": float("nan")}}, "vitals.tempC"),
@@ -84,7 +84,7 @@ def test_text_is_trimmed_before_its_length_is_counted(owner_records):
 def test_instant_is_returned_in_utc_with_millisecond_resolution(owner_records):
     log = owner_records.create("logs", at="2025-06-01T08:00:00.123456+02:00")
 
-    assert log["at"] == "2025-06-01T06:00:00.123000Z"
+    assert log["at"] == "2025-06-01T06:00:00.123Z"
 
 
 @pytest.mark.parametrize(

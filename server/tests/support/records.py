@@ -8,7 +8,7 @@ from hayloft.records.registry import COLLECTIONS
 COLLECTIONS_BY_KEY = {collection.key: collection for collection in COLLECTIONS}
 EDITABLE_KEYS = [collection.key for collection in COLLECTIONS if collection.update_schema]
 
-PAST = "2025-06-01T06:00:00Z"
+PAST = "2025-06-01T06:00:00.000Z"
 
 REQUIRED_FIELDS = {
     "rabbits": {"name": "Clover"},
