@@ -4,6 +4,8 @@ import { HOUR_MS } from '@/constants/durations';
 import { openRabbit } from '@/e2e/support/rabbits';
 import { expect, test } from '@/e2e/support/test';
 
+const BACKDROP_POINT = { x: 200, y: 20 };
+
 function buildHayLog(rabbitId: string, at = Date.now()) {
   return { rabbitId, type: 'hay', at: new Date(at).toISOString(), data: { level: 'refilled' } };
 }
@@ -61,6 +63,18 @@ test('acceptance 10: a hay log added offline is pending, then reaches another me
 
   await expect(caregiverPhone.getText('Pending')).toBeHidden();
   await expect(ownerPhone.getText(/^Hay · .* · Sam$/)).toBeVisible();
+});
+
+test('closing the sheet asks before discarding typed text', async ({ household, openPhone }) => {
+  await household.addRabbit();
+  const phone = await openPhone(household.owner);
+  await phone.pressButton('Log hay');
+  await phone.fillField('Notes', 'New bale');
+
+  await phone.page.mouse.click(BACKDROP_POINT.x, BACKDROP_POINT.y);
+  await phone.pressButton('Keep editing');
+
+  await expect(phone.page.getByRole('textbox', { name: 'Notes' })).toHaveValue('New bale');
 });
 
 test('a double tap on Save creates one log', async ({ household, openPhone }) => {

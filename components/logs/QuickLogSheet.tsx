@@ -1,6 +1,6 @@
-import { memoize } from 'es-toolkit';
+import { isEqual, memoize, omit } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { LOG_FIELD_COMPONENTS } from '@/components/logs/LogFields';
@@ -34,14 +34,7 @@ interface QuickLogSheetProps {
   onClose: () => void;
 }
 
-const TEXT_FIELD_NAMES = [
-  'food',
-  'amount',
-  'behaviorText',
-  'weight',
-  'symptomText',
-  'notes',
-] as const;
+const SELECTION_FIELD_NAMES = ['type', 'rabbitIds'] as const;
 
 export function QuickLogSheet(props: QuickLogSheetProps): ReactElement | null {
   const history = useLogHistory();
@@ -65,7 +58,7 @@ function QuickLogForm({
   });
   const { control, setValue } = form;
   const type = useWatch({ control, name: 'type' });
-  const { dirtyFields } = useFormState({ control });
+  const hasInput = useHasInput(control);
   const { field: rabbitField, fieldState } = useController({ control, name: 'rabbitIds' });
   const [hasChosenRabbits, setHasChosenRabbits] = useState(initialRabbitId !== undefined);
   const saveLogs = useSaveLogs();
@@ -93,7 +86,7 @@ function QuickLogForm({
           ? `Save for ${describeRabbitSelection(rabbits, rabbitField.value)}`
           : 'Save'
       }
-      hasUnsavedChanges={TEXT_FIELD_NAMES.some((name) => dirtyFields[name])}
+      hasUnsavedChanges={hasInput}
       onSubmit={saveLogs}
       onClose={onClose}
     >
@@ -112,6 +105,16 @@ function QuickLogForm({
       <LogTimeAndNotes control={control} />
     </FormSheet>
   );
+}
+
+/** Unlike `isDirty`, ignores the choice of type and rabbits. */
+function useHasInput(control: Control<LogFormValues>): boolean {
+  const { defaultValues = {} } = useFormState({ control });
+  return useWatch({
+    control,
+    compute: (values: LogFormValues) =>
+      !isEqual(omit(values, SELECTION_FIELD_NAMES), omit(defaultValues, SELECTION_FIELD_NAMES)),
+  });
 }
 
 function useSaveLogs(): (values: LogFormValues) => Promise<void> {
