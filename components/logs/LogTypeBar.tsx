@@ -86,12 +86,13 @@ function LogTypeLabel({ type, isSelected }: LogTypeLabelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, paddingHorizontal: 3 },
+  bar: { flexGrow: 1, paddingHorizontal: 2 },
   item: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
     alignItems: 'center',
     gap: 3,
+    paddingHorizontal: 2,
     paddingVertical: 6,
     borderRadius: RADII.control,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,11 +37,11 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const confirm = useConfirm();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only for its own input component, so the content is padded.
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = frame.height - insets.top - SHEET_HANDLE_HEIGHT - SPACING.sm;
+  const maxHeight = windowHeight - insets.top - SHEET_HANDLE_HEIGHT - SPACING.sm;
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACING.md;
 
   async function requestClose(): Promise<void> {
