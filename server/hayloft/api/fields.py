@@ -109,8 +109,9 @@ class List(fields.List[Any]):
 class Document(fields.Nested):
     """A nested object that is validated and then kept in its JSON form, for a JSONB column."""
 
-    def _serialize(self, nested_obj: object, *_args: Any, **_kwargs: Any) -> object:
-        return nested_obj
+    def _serialize(self, *args: Any, **_kwargs: Any) -> object:
+        stored_json, *_ = args
+        return stored_json
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> object:
         return self.schema.dump(super()._deserialize(*args, **kwargs))

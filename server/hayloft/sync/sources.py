@@ -67,8 +67,8 @@ class Source:
         records = [Fragment(row[0]) for row in rows]
         if len(rows) < limit:
             return records, None
-        _, *sort_key = rows[-1]
-        return records, Position(self.key, *sort_key)
+        _, revision, created_at, row_id = rows[-1]
+        return records, Position(self.key, revision, created_at, row_id)
 
 
 CHANGE_SOURCES = [
