@@ -40,7 +40,6 @@ export function useImageImport({
     isPending,
     isError,
   } = useMutation({
-    networkMode: 'always',
     mutationFn: (requestedSource: ImageSource | null) =>
       requestedSource
         ? media.importImages(request, requestedSource, selectionLimit)

@@ -30,6 +30,19 @@ it('imports the readable images of a selection and counts the others', async () 
   expect(result).toMatchObject({ images: [expect.anything()], failedCount: 1 });
 });
 
+it('sets isStoringImages only while it compresses', async () => {
+  const { imageCompressor, media } = await startMediaDevice();
+  const observedValues = [];
+  jest.spyOn(imageCompressor, 'compressImage').mockImplementation(async (uri) => {
+    observedValues.push(media.store.getState().isStoringImages);
+    return uri;
+  });
+
+  await media.importImages(IMPORT_REQUEST, 'camera', 1);
+
+  expect([...observedValues, media.store.getState().isStoringImages]).toEqual([true, false]);
+});
+
 it('reports a denied permission', async () => {
   const { imagePicker, media } = await startMediaDevice();
   imagePicker.isPermissionDenied = true;

@@ -27,6 +27,7 @@ async function storeImages(
 ): Promise<ImportResult> {
   const images: ImportedImage[] = [];
   let failedCount = 0;
+  context.store.setState({ isStoringImages: pickedImages.length > 0 });
   for (const pickedImage of pickedImages) {
     try {
       images.push(await storeImage(context, request, pickedImage));
@@ -34,6 +35,7 @@ async function storeImages(
       failedCount += 1;
     }
   }
+  context.store.setState({ isStoringImages: false });
   return { status: 'imported', images, failedCount };
 }
 

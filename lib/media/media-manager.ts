@@ -10,7 +10,12 @@ import { createMediaWorker, type MediaWorker } from '@/lib/media/media-worker';
 import type { MediaContext, MediaDependencies, MediaManager, MediaState } from '@/lib/media/types';
 import { requeueFailedUpload } from '@/lib/media/upload-queue';
 
-const INITIAL_STATE: MediaState = { isLoaded: false, localUris: {}, uploads: {} };
+const INITIAL_STATE: MediaState = {
+  isLoaded: false,
+  isStoringImages: false,
+  localUris: {},
+  uploads: {},
+};
 
 interface UserScope {
   context: MediaContext;

@@ -31,6 +31,8 @@ export interface Upload {
 export interface MediaState {
   /** False until the signed-in user's files and uploads have been read. */
   isLoaded: boolean;
+  /** True while picked images are being compressed. A form saved meanwhile would omit them. */
+  isStoringImages: boolean;
   /** By media key. */
   localUris: Record<string, string>;
   /** By media key. */

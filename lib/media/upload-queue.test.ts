@@ -156,6 +156,20 @@ it('syncs records while an upload is in progress', async () => {
   expect(device.server.listRecords(HOUSEHOLD_ID, 'photos')).toMatchObject([{ caption: 'Nap' }]);
 });
 
+it('uploads the file again when its record is resent after a server restore', async () => {
+  const { server, syncEngine, ...device } = await startMediaDevice();
+  const restoreBackup = server.getHousehold(HOUSEHOLD_ID).createBackup();
+  const { key } = await device.addPhoto();
+  restoreBackup();
+  server.state.householdIdsByMediaKey.clear();
+  await device.syncAll();
+
+  await syncEngine.retryRejectedWrite(syncEngine.store.getState().rejectedWrites[0].id);
+  await device.syncAll();
+
+  expect(device.listUploadedKeys()).toEqual([key]);
+});
+
 describe('when another user signs in on the phone', () => {
   async function switchUserWithPendingUpload() {
     const firstDevice = await startMediaDevice();
