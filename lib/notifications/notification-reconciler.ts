@@ -76,7 +76,7 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
   }
 
   async function updateNotifications(snapshot: AccountSnapshot): Promise<void> {
-    // iOS rejects a request that is made without the permission.
+    // Nothing can be shown without the permission, and an urgent log must not count as announced.
     if (status.getState().access?.permission !== 'granted') return scheduler.applyPlan(EMPTY_PLAN);
     await scheduler.applyPlan(planNotifications(snapshot, settings.getState(), clock.now()));
     await announceUrgentLogs(services, snapshot);

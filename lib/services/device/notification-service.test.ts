@@ -53,6 +53,16 @@ describe('permissions', () => {
     expect(await createDeviceNotificationService().getPermission()).toBe(expected);
   });
 
+  it('reports blocked notifications as denied although the permission is held', async () => {
+    native.getPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      canAskAgain: true,
+      granted: true,
+    });
+
+    expect(await createDeviceNotificationService().getPermission()).toBe('denied');
+  });
+
   it('creates the channels before the prompt, on Android only', async () => {
     let channelIds;
     native.requestPermissionsAsync.mockImplementation(async () => {

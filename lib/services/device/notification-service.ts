@@ -54,9 +54,10 @@ async function registerActionSets(): Promise<void> {
 
 async function getPermission(): Promise<NotificationPermission> {
   // Android 13 and later report the status `denied` before the first prompt too.
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { status, canAskAgain, granted } = await Notifications.getPermissionsAsync();
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  // `granted` stays true on Android when notifications are blocked although the permission is held.
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 function canScheduleExactAlarms(): boolean {
