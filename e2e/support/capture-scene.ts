@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = 'build/screenshots';
+export const OUTPUT_DIRECTORY = 'build/screenshots';
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
