@@ -28,7 +28,7 @@ describe('VetRecordScreen', () => {
   it('shows the directions of a medication', async () => {
     await renderRecord({ medications: [buildMedication({ until: '2027-01-16' })] });
 
-    expect(screen.getByText('0.5 ml · Twice daily · until Jan 16, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('0.5 ml · Twice daily · until Jan 16')).toBeOnTheScreen();
   });
 
   it('shows a temperature and its usual range in the user’s unit', async () => {

@@ -15,10 +15,12 @@ interface MedicationRowProps {
 
 export function MedicationRow({ record, medication, onPress }: MedicationRowProps): ReactElement {
   const formatter = useFormatter();
+  const endsInVisitYear = medication.until?.slice(0, 4) === record.date.slice(0, 4);
+  const dateStyle = endsInVisitYear ? 'dayMonth' : 'dayMonthYear';
   return (
     <ListRow
       title={medication.name}
-      subtitle={describeDirections(medication, formatter) || 'No dose recorded'}
+      subtitle={describeDirections(medication, formatter, dateStyle) || 'No dose recorded'}
       onPress={onPress}
       actions={
         <ReminderOfferButton

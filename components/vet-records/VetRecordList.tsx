@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -36,7 +35,7 @@ export function VetRecordList({ records, hasFloatingButton }: VetRecordListProps
         onChange={setTypedText}
         style={styles.searchField}
       />
-      <FlashList
+      <FlatList
         data={searchVetRecords(records, searchText)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -47,11 +46,9 @@ export function VetRecordList({ records, hasFloatingButton }: VetRecordListProps
             isCompact
             illustration="search"
             title="No matches"
-            message="Try a medicine, a diagnosis or a word from a scan."
+            message="Try a medicine or a word from a scan."
           />
         }
-        // A new record or a wider search must show from the top of the list.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={<RefreshControl {...refreshProps} />}

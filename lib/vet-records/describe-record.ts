@@ -1,5 +1,5 @@
 import type { Medication, Rabbit, VetRecord } from '@/lib/api/types';
-import type { Formatter } from '@/lib/format/formatter';
+import type { DateStyle, Formatter } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/text';
 
 export function buildScreenTitle(rabbit: Rabbit | undefined): string {
@@ -14,6 +14,7 @@ export function getVetRecordTitle({ reason, diagnoses, procedures }: VetRecord):
 export function describeDirections(
   { dose, frequency, until }: Medication,
   formatter: Formatter,
+  dateStyle?: DateStyle,
 ): string {
-  return joinDetails([dose, frequency, until && `until ${formatter.formatDate(until)}`]);
+  return joinDetails([dose, frequency, until && `until ${formatter.formatDate(until, dateStyle)}`]);
 }

@@ -76,6 +76,8 @@ describe('buildCourseOffer', () => {
     ['was renamed', { name: 'Metacam' }, 'created'],
     ['was removed and entered again', { id: 'another-id' }, 'created'],
     ['has another dose', { dose: '0.3 ml' }, 'outdated'],
+    ['has a reworded dose', { dose: '0.5 ml by mouth' }, 'created'],
+    ['has another frequency', { frequency: 'once daily' }, 'outdated'],
     ['has another last day', { until: '2027-01-20' }, 'outdated'],
   ])(
     'offers no second reminder when the medication %s',

@@ -1,3 +1,5 @@
+import { isSubset } from 'es-toolkit';
+
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Medication, Reminder, Repeat, VetRecord } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
@@ -30,7 +32,7 @@ export interface OfferContext {
 
 export type ReminderOffer =
   | { status: 'available'; defaults: Partial<Reminder> }
-  /** `outdated`: the reminder's date or dose differs from the record's. */
+  /** `outdated`: the reminder's date, dose or frequency differs from the record's. */
   | { status: 'created' | 'outdated'; reminder: Reminder }
   | { status: 'expired' };
 
@@ -79,6 +81,24 @@ function findCourseReminder(
   });
 }
 
+function countDosesPerDay({ timesOfDay, n = 1 }: Repeat): number {
+  return (timesOfDay?.length ?? 1) / n;
+}
+
+function listNumbers(text: string): string[] {
+  return text.match(/\d*[.,/]?\d+/g) ?? [];
+}
+
+/** Compares the numbers in the dose, not its wording, since users reword a reminder's notes. */
+function matchesMedication(reminder: Reminder, { dose, frequency, until }: Medication): boolean {
+  const repeat = buildRepeat(frequency);
+  return (
+    isSubset(listNumbers(joinDetails([reminder.title, reminder.notes])), listNumbers(dose)) &&
+    (!repeat || countDosesPerDay(repeat) === countDosesPerDay(reminder.repeat)) &&
+    (!until || until === reminder.endDate)
+  );
+}
+
 export function buildCourseOffer(
   record: OfferSource,
   medication: Medication,
@@ -88,11 +108,7 @@ export function buildCourseOffer(
   const endDate = until ?? computeCourseEndDate(frequency, record.date);
   const reminder = findCourseReminder(record, medication, context.reminders);
   if (reminder) {
-    const hasSameDirections = (reminder.notes ?? '').startsWith(
-      joinDetails([dose.trim(), frequency.trim()]),
-    );
-    const hasSameEndDate = !until || until === reminder.endDate;
-    return { status: hasSameDirections && hasSameEndDate ? 'created' : 'outdated', reminder };
+    return { status: matchesMedication(reminder, medication) ? 'created' : 'outdated', reminder };
   }
 
   const repeat = buildRepeat(frequency);
