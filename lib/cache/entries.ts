@@ -13,7 +13,7 @@ export interface RecordIdentity {
 export interface Entry {
   /** Selects the partition. Never changes. */
   sortKey: string;
-  /** The parent record and the kind: a log's rabbit and type, or an event's reminder and action. */
+  /** A log's rabbit, type and observed value, or an event's reminder and action. */
   group: string;
   /** The instant that queries filter and order by. */
   time: number;
@@ -48,11 +48,17 @@ export function parseGroup(group: string): { parentId: string; kind: string } {
   return { parentId, kind };
 }
 
+function getObservation(log: LogEntry): string {
+  if (log.type === 'feeding') return log.data.appetite ?? '';
+  return log.type === 'litter' ? (log.data.fecalOutput ?? '') : '';
+}
+
 export function buildEntry(collection: Collection, record: AnyRecord): Entry {
   const sortKey = buildSortKey(collection, record);
   if (collection === 'logs') {
-    const { rabbitId, type, at } = record as LogEntry;
-    return { sortKey, group: `${rabbitId}/${type}`, time: Date.parse(at), record };
+    const log = record as LogEntry;
+    const group = `${log.rabbitId}/${log.type}/${getObservation(log)}`;
+    return { sortKey, group, time: Date.parse(log.at), record };
   }
   if (collection === 'reminderEvents') {
     const { reminderId, action, dueAt } = record as ReminderEvent;

@@ -30,6 +30,7 @@ function drawLog(random, index) {
     {},
     { type: 'weight', data: { weightGrams: 1750 } },
     { type: 'feeding', data: { appetite: 'none' } },
+    { type: 'feeding', data: { appetite: 'all' } },
   ]);
   const times = { at: drawTime(random), createdAt: drawTime(random) };
   return buildLog({
@@ -175,6 +176,19 @@ describe('listScheduleEvents', () => {
     await engine.deleteRecord(HOUSEHOLD_ID, 'reminderEvents', latest);
 
     expect(listIds(await engine.listScheduleEvents(HOUSEHOLD_ID))).toEqual([previous.id]);
+  });
+});
+
+describe('listLatestObservations', () => {
+  it('returns the newest log of each appetite value', async () => {
+    const logs = ['some', 'all', 'all'].map((appetite, dayCount) =>
+      buildLog({ type: 'feeding', data: { appetite }, at: formatTimeAgo(dayCount * DAY_MS) }),
+    );
+    const { engine } = await createOfflineHarness({ logs });
+
+    expect(listIds(await engine.listLatestObservations(HOUSEHOLD_ID))).toEqual(
+      listIds(logs.slice(0, 2)),
+    );
   });
 });
 

@@ -46,7 +46,10 @@ export function queryLogs(
 }
 
 export async function queryLatestLogs(view: CollectionView): Promise<Entry[]> {
-  return uniqBy(await searchLatestEntries(view), (entry) => entry.group);
+  return uniqBy(await searchLatestEntries(view), (entry) => {
+    const { parentId, kind } = parseGroup(entry.group);
+    return `${parentId}/${kind}`;
+  });
 }
 
 export function queryUrgentLogs(view: CollectionView, range?: TimeRange): Promise<Entry[]> {

@@ -3,6 +3,7 @@ import type { Entry } from '@/lib/cache/entries';
 import {
   type CollectionView,
   openCollectionView,
+  searchLatestEntries,
   toLocalRecords,
 } from '@/lib/sync/collection-view';
 import {
@@ -47,6 +48,7 @@ export function createRecordReader(
     listLogs: (householdId, query) =>
       readRecords(householdId, 'logs', (view) => queryLogs(view, query)),
     listLatestLogs: (householdId) => readRecords(householdId, 'logs', queryLatestLogs),
+    listLatestObservations: (householdId) => readRecords(householdId, 'logs', searchLatestEntries),
     listUrgentLogs: (householdId, range) =>
       readRecords(householdId, 'logs', (view) => queryUrgentLogs(view, range)),
     listReminderEvents: (householdId, query) =>

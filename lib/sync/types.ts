@@ -145,6 +145,8 @@ export interface RecordReader {
   listLogs(householdId: string, query?: LogQuery): Promise<LocalRecord<LogEntry>[]>;
   /** The newest log of each rabbit and type, however old. Newest first. */
   listLatestLogs(householdId: string): Promise<LocalRecord<LogEntry>[]>;
+  /** Like `listLatestLogs`, but also per `appetite` and `fecalOutput` value, and with ties. */
+  listLatestObservations(householdId: string): Promise<LocalRecord<LogEntry>[]>;
   /** The logs that satisfy `isUrgentLog`, however old. Newest first. */
   listUrgentLogs(householdId: string, range?: TimeRange): Promise<LocalRecord<LogEntry>[]>;
   /** Latest `dueAt` first. */
