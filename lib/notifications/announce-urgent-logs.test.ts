@@ -97,3 +97,16 @@ it('dismisses the notification when the alert is resolved', async () => {
 
   expect(listDelivered()).toEqual([]);
 });
+
+it('dismisses the notification when a later log has a normal value', async () => {
+  const { listDelivered, syncInBackground } = await receiveLog(buildUrgentLog());
+  const normalLog = buildLog({
+    type: 'feeding',
+    data: { appetite: 'all' },
+    at: buildIsoTime(9, '06:55'),
+  });
+
+  await syncInBackground({ logs: [normalLog] });
+
+  expect(listDelivered()).toEqual([]);
+});

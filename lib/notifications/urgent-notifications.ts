@@ -1,4 +1,5 @@
 import { WEEK_MS } from '@/constants/durations';
+import { loadOpenAlerts } from '@/lib/alerts/open-alerts';
 import type { Account, LogEntry, Rabbit } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
 import { getMemberName } from '@/lib/household/member-names';
@@ -24,17 +25,9 @@ export async function loadUrgentLogs(
   snapshot: HouseholdSnapshot,
   now: number,
 ): Promise<UrgentLog[]> {
-  const householdId = snapshot.household.id;
-  const [logs, rabbits, resolutions] = await Promise.all([
-    reader.listUrgentLogs(householdId, { from: now - URGENT_LOG_WINDOW_MS }),
-    reader.listRecords(householdId, 'rabbits'),
-    reader.listRecords(householdId, 'alertResolutions'),
-  ]);
-  return logs
-    .filter((log) => !resolutions.some(({ logId }) => logId === log.id))
-    .flatMap((log) =>
-      rabbits.filter(({ id }) => id === log.rabbitId).map((rabbit) => ({ log, rabbit, snapshot })),
-    );
+  const range = { from: now - URGENT_LOG_WINDOW_MS };
+  const alerts = await loadOpenAlerts(reader, snapshot.household.id, range);
+  return alerts.flatMap(({ rabbit, logs }) => logs.map((log) => ({ log, rabbit, snapshot })));
 }
 
 export function buildUrgentNotification(
