@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ResolutionCaption } from '@/components/alerts/ResolutionCaption';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -42,6 +43,7 @@ export function LogRow({ log, authorName, onPress }: LogRowProps): ReactElement 
             <Text variant="caption" color="onSurfaceVariant">
               {joinDetails([label, formatTime(Date.parse(log.at)), authorName])}
             </Text>
+            {isUrgent && <ResolutionCaption logId={log.id} />}
             {log.notes !== null && (
               <Text variant="bodySmall" style={styles.notes}>
                 {log.notes}

@@ -7,11 +7,6 @@ import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 import type { TestApp, TestAppOptions } from '@/dev/testing/test-app';
 import type { LogType } from '@/lib/api/types';
 
-jest.mock('@/app/urgent/urgent', () => {
-  const { Text } = jest.requireActual('react-native');
-  return { UrgentScreen: () => <Text>Urgent screen</Text> };
-});
-
 const CLOVER = buildRabbit();
 const PEPPER = buildRabbit({ id: '00000000-0000-4000-8000-0000000000b2', name: 'Pepper' });
 
@@ -190,13 +185,13 @@ describe('urgent signs', () => {
 
     await pressButton(/^Save/);
 
-    expect(screen.getByText('Urgent screen')).toBeOnTheScreen();
+    expect(await screen.findByText('Warning signs')).toBeOnTheScreen();
   });
 
   it('does not open Urgent after a routine log', async () => {
     await saveLogs(await openSheet('feeding'));
 
-    expect(screen.queryByText('Urgent screen')).toBeNull();
+    expect(screen.queryByText('Warning signs')).toBeNull();
   });
 
   it('stores a typed urgent sign as its tag', async () => {

@@ -58,7 +58,8 @@ export function RabbitHeader({ rabbit }: { rabbit: Rabbit }): ReactElement {
 }
 
 function RabbitTitle({ rabbit }: { rabbit: Rabbit }): ReactElement {
-  const description = describeRabbit(rabbit, useToday());
+  // A no-break space keeps the age's number and unit on one line.
+  const description = describeRabbit(rabbit, useToday()).replace(/(\d) /, '$1\u00A0');
   return (
     <View style={styles.title}>
       <View style={styles.nameRow}>

@@ -10,6 +10,7 @@ import { FieldErrorScope } from '@/components/ui/FieldErrorScope';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useMediaState } from '@/hooks/media/useMediaState';
 import { DISCARD_CHANGES_OPTIONS, useConfirm } from '@/hooks/ui/useConfirm';
 import { type FormSubmitOptions, useFormSubmit } from '@/hooks/ui/useFormSubmit';
 
@@ -38,6 +39,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { form } = submitOptions;
   const navigation = useNavigation();
   const confirm = useConfirm();
+  // A picked image reaches the form only after it has been compressed and stored.
+  const isStoringImages = useMediaState((state) => state.isStoringImages);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isSavedRef = useRef(false);
   const { isDirty, defaultValues } = useFormState({ control: form.control });
@@ -58,7 +61,12 @@ export function FormScreen<Input extends FieldValues, Output>({
   });
 
   const submitButton = (
-    <Button isCompact label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+    <Button
+      isCompact
+      label={submitLabel}
+      isLoading={isSubmitting || isStoringImages}
+      onPress={submitForm}
+    />
   );
   return (
     <Screen

@@ -29,6 +29,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
