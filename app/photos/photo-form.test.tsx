@@ -62,9 +62,7 @@ it('asks for a photo when saving without one', async () => {
 
   await pressButton('Save');
 
-  expect(
-    await screen.findByText('Take a photo or choose one from your library.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Add at least one photo.')).toBeOnTheScreen();
 });
 
 it('asks before discarding a picked photo', async () => {

@@ -86,7 +86,7 @@ function PhotoForm({ rabbitId, photo }: { rabbitId: string; photo?: Photo }): Re
           {fields.length === 0 && (
             <EmptyState
               illustration="photos"
-              message={`Take a photo, or choose up to ${MAX_PHOTOS_PER_FORM} from your library.`}
+              message={`Take a photo, or choose up to ${MAX_PHOTOS_PER_FORM} at once.`}
             />
           )}
           <ImageSourceChooser

@@ -11,7 +11,7 @@ import type { MediaVariant } from '@/lib/media/media-api';
 const OFFLINE_CONTENT = {
   icon: 'cloud-offline-outline',
   title: 'Offline',
-  message: 'This image will load when you’re back online.',
+  message: 'It will load when you’re back online.',
 } as const;
 
 const NOT_UPLOADED_CONTENT = {

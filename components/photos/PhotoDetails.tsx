@@ -7,6 +7,7 @@ import { UploadFailureBanner } from '@/components/media/UploadFailureBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useMediaState } from '@/hooks/media/useMediaState';
 import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMemberNames } from '@/hooks/useMemberNames';
@@ -19,6 +20,9 @@ export function PhotoDetails({ photo }: { photo: LocalRecord<Photo> }): ReactEle
   const { formatDateTime } = useFormatter();
   const getMemberName = useMemberNames();
   const deletePhoto = useConfirmedDelete('photos', 'photo');
+  const hasUploadFailed = useMediaState(
+    ({ uploads }) => uploads[photo.key]?.state.status === 'failed',
+  );
   const canModify = usePermissions().canModify('photos', photo);
 
   function openForm(): void {
@@ -27,8 +31,11 @@ export function PhotoDetails({ photo }: { photo: LocalRecord<Photo> }): ReactEle
 
   return (
     <View style={styles.details}>
-      <UploadFailureBanner isInset mediaKeys={[photo.key]} />
-      <UploadBadge mediaKey={photo.key} isRecordPending={photo.isPending} />
+      {hasUploadFailed ? (
+        <UploadFailureBanner isInset mediaKeys={[photo.key]} />
+      ) : (
+        <UploadBadge mediaKey={photo.key} isRecordPending={photo.isPending} />
+      )}
       {photo.caption !== null && (
         <ScrollView style={styles.caption}>
           <Text variant="sectionTitle">{photo.caption}</Text>

@@ -22,10 +22,14 @@ export function PhotoTile({ photo, date, onPress }: PhotoTileProps): ReactElemen
       style={styles.tile}
     >
       <MediaImage mediaKey={photo.key} variant="thumbnail" style={styles.image} />
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
+      <View style={styles.label}>
         <Text variant="captionStrong">{formatDate(date, 'dayMonth')}</Text>
-        {photo.caption && ` ${photo.caption}`}
-      </Text>
+        {photo.caption !== null && (
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {photo.caption}
+          </Text>
+        )}
+      </View>
       <View style={styles.badge}>
         <UploadBadge mediaKey={photo.key} isRecordPending={photo.isPending} />
       </View>

@@ -29,7 +29,7 @@ export function PhotosTab({ rabbit }: { rabbit: Rabbit }): ReactElement {
           title="No photos yet"
           message={
             canAdd
-              ? `Add one now and then to see how ${rabbit.name} changes.`
+              ? `Watch ${rabbit.name} grow, one photo at a time.`
               : `Photos of ${rabbit.name} appear here when someone adds them.`
           }
           action={canAdd ? addAction : undefined}

@@ -18,9 +18,7 @@ const photoEntrySchema = object({
 });
 
 export const photoFormSchema = object({
-  entries: array(photoEntrySchema)
-    .required()
-    .min(1, 'Take a photo or choose one from your library.'),
+  entries: array(photoEntrySchema).required().min(1, 'Add at least one photo.'),
 });
 
 export type PhotoEntry = InferType<typeof photoEntrySchema>;
