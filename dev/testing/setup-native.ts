@@ -1,3 +1,5 @@
+// Skia's mock needs CanvasKit only for the imperative API, which the app does not call.
+import '@shopify/react-native-skia/jestSetup';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 

@@ -78,7 +78,7 @@ export function computeChartLayout(chart: LineChart, bounds: Bounds): ChartLayou
     showsMarkers: markers.length * MIN_WIDTH_PER_MARKER <= right - left,
     gridLines,
     gridPath: gridLines.map(({ y }) => `M${left} ${y.toFixed(1)}H${right}`).join(''),
-    areaPath: `${linePath}V${bottom}H${markers[0].x.toFixed(1)}Z`,
+    areaPath: `${linePath}V${bottom}H${markers[0]?.x ?? left}Z`,
     linePath,
     highlightPaths: chart.highlights.map(({ startIndex, endIndex }) =>
       buildLinePath(markers.slice(startIndex, endIndex + 1)),

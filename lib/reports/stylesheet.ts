@@ -26,7 +26,7 @@ section { margin-top: 12px; padding-left: 14px; border-left: 4px solid; }
 ul { margin-top: 3px; color: ${colors.onSurface}; list-style: none; }
 ul.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
 li { display: flex; gap: 12px; padding: 3px 0; border-top: 1px solid ${colors.divider}; break-inside: avoid; }
-li p { white-space: pre-line; }
+p { white-space: pre-line; }
 .label { flex: 0 0 132px; }
 .label, .secondary { color: ${colors.onSurfaceVariant}; }
 .warning { color: ${colors.warning}; font-weight: 700; }
