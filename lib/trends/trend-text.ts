@@ -57,8 +57,8 @@ export function describeOverallChange(
   const [start] = weights;
   const end = weights.at(-1);
   if (!start || !end || weights.length < 2) return null;
-  const since = `since ${formatDay(start.day, context)}`;
-  if (start.grams === end.grams) return `No change ${since}`;
+  const startDate = formatDay(start.day, context);
+  if (start.grams === end.grams) return `Same as on ${startDate}`;
   const direction = end.grams < start.grams ? 'Down' : 'Up';
-  return `${direction} ${formatPercentChange({ start, end }, context)} ${since}`;
+  return `${direction} ${formatPercentChange({ start, end }, context)} since ${startDate}`;
 }

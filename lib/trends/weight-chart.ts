@@ -19,7 +19,7 @@ const MIN_SPAN_RATIO = 0.16;
 const SPAN_PADDING_RATIO = 1.35;
 const MAX_GRID_LINE_COUNT = 4;
 const METRIC_STEPS_GRAMS = [5, 10, 20, 25, 50, 100, 200, 250, 500, 1000, 2000, 2500, 5000];
-const IMPERIAL_STEPS_GRAMS = [0.2, 0.5, 1, 2, 4, 8, 16, 32, 64, 80, 160].map(
+const IMPERIAL_STEPS_GRAMS = [0.2, 0.4, 0.5, 1, 2, 4, 8, 16, 32, 64, 80, 160].map(
   (ounces) => ounces * GRAMS_PER_OUNCE,
 );
 
