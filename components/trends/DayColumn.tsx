@@ -39,7 +39,7 @@ export function DayColumn({
       style={[styles.column, isSelected && { backgroundColor: colors.surfaceInset }]}
     >
       {rows.map((row) => (
-        <DayCell key={row.label} fill={row.getFill(logs)} />
+        <DayCell key={row.label} fill={row.getFill(logs)} isSelected={isSelected} />
       ))}
       <AxisLabel isSelected={isSelected}>{new Date(day * DAY_MS).getUTCDate()}</AxisLabel>
     </Touchable>

@@ -5,13 +5,13 @@ import { DayGridSection } from '@/components/trends/DayGridSection';
 import { LOG_TYPE_DETAILS, LOG_TYPES } from '@/constants/log-types';
 import { countLogsByType, type DailyLogs, describeLogCounts } from '@/lib/trends/daily-logs';
 
-const OPACITY_BY_LOG_COUNT: Record<number, number> = { 1: 0.5, 2: 0.75 };
+const OPACITY_BY_LOG_COUNT: Record<number, number> = { 1: 0.6, 2: 0.82 };
 
 const ROWS: GridRow[] = LOG_TYPES.map((type) => ({
   label: LOG_TYPE_DETAILS[type].label,
   getFill(logs) {
-    const logCount = countLogsByType(logs)[type];
-    return logCount ? { color: type, opacity: OPACITY_BY_LOG_COUNT[logCount] ?? 1 } : undefined;
+    const count = countLogsByType(logs)[type];
+    return count ? { color: type, count, opacity: OPACITY_BY_LOG_COUNT[count] ?? 1 } : undefined;
   },
 }));
 

@@ -5,7 +5,7 @@ export const REPORT_STYLESHEET = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   color: ${colors.onSurface};
-  font: 13px/1.4 Nunito, ui-rounded, system-ui, sans-serif;
+  font: 12.5px/1.35 Nunito, ui-rounded, system-ui, sans-serif;
   overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
@@ -15,7 +15,7 @@ header { display: flex; align-items: center; gap: 14px; break-inside: avoid; bre
 hgroup { flex: 1; }
 img { width: 52px; height: 52px; border-radius: 50%; object-fit: cover; }
 body > header {
-  padding: 16px 18px;
+  padding: 14px 18px;
   background: linear-gradient(120deg, ${colors.headerGradientStart}, ${colors.headerGradientEnd});
 }
 body > header img { width: 84px; height: 84px; }
@@ -37,5 +37,5 @@ svg .grid { stroke: ${colors.outline}; stroke-dasharray: 3 4; }
 svg .line { fill: none; stroke: currentColor; stroke-width: 2.5; stroke-linecap: round; stroke-linejoin: round; }
 svg circle { fill: currentColor; stroke: white; stroke-width: 1.5; }
 svg text { fill: ${colors.onSurfaceVariant}; font-size: 11px; }
-footer { margin-top: 14px; font-size: 11px; }
+footer { margin-top: 12px; font-size: 11px; break-before: avoid; }
 `;
