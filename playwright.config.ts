@@ -12,7 +12,7 @@ import {
 
 const webServers = [
   {
-    command: `poetry run python -m dev.serve --host 127.0.0.1 --port ${API_PORT} --preview-origin ${PREVIEW_URL} --no-reload --temporary-database`,
+    command: `poetry run python -m dev.serve --host 127.0.0.1 --port ${API_PORT} --preview-origin ${PREVIEW_URL} --time-zone ${TIME_ZONE} --no-reload --temporary-database`,
     cwd: 'server',
     url: `${API_URL}/health`,
     timeout: 180_000,

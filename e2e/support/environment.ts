@@ -10,5 +10,10 @@ export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 export const TIME_ZONE = 'Europe/Berlin';
 
 export function findChromiumPath() {
-  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  return (
+    process.env.CHROMIUM_PATH ??
+    execSync('command -v chromium-headless-shell || command -v chromium', {
+      encoding: 'utf8',
+    }).trim()
+  );
 }
