@@ -78,7 +78,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
-  scene: { flexGrow: 4, flexBasis: 240 },
+  scene: { flexGrow: 2, flexBasis: 240 },
   introduction: {
     flexGrow: 1,
     gap: SPACING.sm,

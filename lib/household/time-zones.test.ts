@@ -1,4 +1,4 @@
-import { searchTimeZones } from '@/lib/household/time-zones';
+import { resolveTimeZone, searchTimeZones } from '@/lib/household/time-zones';
 
 it.each([
   [' new york', 'America/New_York'],
@@ -6,4 +6,8 @@ it.each([
   ['Germany', 'Europe/Berlin'],
 ])('finds %j', (query, expectedTimeZone) => {
   expect(searchTimeZones(query).map(({ timeZone }) => timeZone)).toContain(expectedTimeZone);
+});
+
+it('replaces a bare offset with an IANA zone at that offset', () => {
+  expect(resolveTimeZone('GMT+05:45', 345)).toBe('Asia/Kathmandu');
 });

@@ -32,3 +32,9 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
       description: `${zone.countryName} · ${zone.alternativeName}`,
     }));
 }
+
+/** Android can report a bare offset such as `GMT+05:30`, which is not an IANA name. */
+export function resolveTimeZone(reportedTimeZone: string | null, offsetMinutes: number): string {
+  if (reportedTimeZone && !/^GMT[+-]/.test(reportedTimeZone)) return reportedTimeZone;
+  return rawTimeZones.find((zone) => zone.rawOffsetInMinutes === offsetMinutes)?.name ?? 'UTC';
+}

@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { resolveTimeZone } from '@/lib/household/time-zones';
 import type { LocaleService } from '@/lib/services/locale-service';
 
 // Hermes caches the time zone at launch, so `Intl` is stale after the user travels.
@@ -9,7 +10,7 @@ export const deviceLocaleService: LocaleService = {
     const [{ timeZone, uses24hourClock }] = getCalendars();
     return {
       locale: languageTag,
-      timeZone: timeZone ?? 'UTC',
+      timeZone: resolveTimeZone(timeZone, -new Date().getTimezoneOffset()),
       uses24HourClock: uses24hourClock ?? false,
     };
   },
