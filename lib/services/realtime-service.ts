@@ -3,6 +3,7 @@ import type { PushPayload } from '@/lib/api/types';
 export interface RealtimeEvents {
   connect: () => void;
   revision: (event: { householdId: string; revision: number }) => void;
+  accessEnded: (event: { householdId: string }) => void;
   push: (payload: PushPayload) => void;
 }
 

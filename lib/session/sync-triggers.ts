@@ -53,6 +53,7 @@ export function startSyncTriggers(services: SyncTriggerServices): () => void {
     lifecycle.subscribeToForeground(updateConnection),
     lifecycle.subscribeToReconnect(syncAll),
     realtime.subscribe('connect', syncAll),
+    realtime.subscribe('accessEnded', syncAll),
     realtime.subscribe('revision', ({ householdId }) => void syncEngine.syncHousehold(householdId)),
     stopPolling,
   ];
