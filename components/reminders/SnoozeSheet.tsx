@@ -4,7 +4,7 @@ import { ActionSheet, type ActionSheetOption } from '@/components/ui/ActionSheet
 import { useEventWriter } from '@/hooks/reminders/useEventWriter';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
-import { canSkipItem, type DueItem } from '@/lib/reminders/due-items';
+import { type DueItem, followsOpenOccurrence } from '@/lib/reminders/due-items';
 import { describeDayAndTime, describeTime } from '@/lib/reminders/due-text';
 import { findNextOccurrence } from '@/lib/reminders/recurrence';
 import { computeSnoozeUntil, SNOOZE_LABELS, SNOOZE_OPTIONS } from '@/lib/reminders/snooze';
@@ -20,6 +20,8 @@ export function SnoozeSheet({ item, onClose }: SnoozeSheetProps): ReactElement {
   const context = { formatter: useFormatter(), now: useNow() };
   const occurrence = { reminderId: state.reminder.id, dueAt };
   const nextDueAt = findNextOccurrence(state.schedule, dueAt + 1);
+  // Skipping an occurrence also closes the earlier ones.
+  const canSkip = !followsOpenOccurrence(item, context.now);
 
   const snoozeOptions = SNOOZE_OPTIONS.map((option): ActionSheetOption => {
     const snoozeUntil = computeSnoozeUntil(option, dueAt, context.now, state.schedule.timeZone);
@@ -43,7 +45,7 @@ export function SnoozeSheet({ item, onClose }: SnoozeSheetProps): ReactElement {
   return (
     <ActionSheet
       title={`Snooze ${state.reminder.title}`}
-      options={canSkipItem(item, context.now) ? [...snoozeOptions, skipOption] : snoozeOptions}
+      options={canSkip ? [...snoozeOptions, skipOption] : snoozeOptions}
       onClose={onClose}
     />
   );

@@ -12,7 +12,7 @@ import {
   buildArcPath,
   getArcFraction,
   getArcPoint,
-  spreadFractions,
+  layOutMarkers,
 } from '@/lib/reminders/progress-arc';
 import type { TimeRange } from '@/lib/time/calendar';
 
@@ -74,12 +74,12 @@ function ProgressArc({
   const inset = SUN_GLOW_RADIUS;
   const bounds = { left: inset, right: width - inset, top: inset, bottom: height - inset };
   const arcWidth = bounds.right - bounds.left;
-  const sunFraction = getArcFraction(now, day);
-  const sun = getArcPoint(bounds, sunFraction);
-  const fractions = spreadFractions(
+  const { dotFractions, sunFraction } = layOutMarkers(
     items.map((item) => getArcFraction(item.dueAt, day)),
+    getArcFraction(now, day),
     DOT_SPACING / arcWidth,
   );
+  const sun = getArcPoint(bounds, sunFraction);
   const dotScale = Math.min(1, arcWidth / (items.length * DOT_SPACING));
 
   return (
@@ -95,7 +95,7 @@ function ProgressArc({
       <Circle cx={sun.x} cy={sun.y} r={SUN_GLOW_RADIUS} fill={OBJECT_COLORS.straw} opacity={0.28} />
       <Circle cx={sun.x} cy={sun.y} r={SUN_RADIUS} fill={OBJECT_COLORS.straw} />
       {items.map((item, index) => {
-        const { x, y } = getArcPoint(bounds, fractions[index] ?? 0);
+        const { x, y } = getArcPoint(bounds, dotFractions[index] ?? 0);
         const { stroke, fill } = DOT_COLORS[item.status];
         return (
           <Circle

@@ -10,7 +10,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { joinDetails } from '@/lib/format/text';
 import { describeCourseProgress } from '@/lib/reminders/course';
 import { describeLastDose } from '@/lib/reminders/dose-text';
-import type { DueItem } from '@/lib/reminders/due-items';
+import { type DueItem, followsOpenOccurrence } from '@/lib/reminders/due-items';
 import {
   describeDueStatus,
   formatRabbitNames,
@@ -60,7 +60,9 @@ function DueDetails({ item, textContext }: DueRowProps): ReactElement {
           <DueCaption numberOfLines={2}>
             {joinDetails([describeCourseProgress(state, dueAt), reminder.notes])}
           </DueCaption>
-          <DueCaption>{describeLastDose(state, textContext)}</DueCaption>
+          {!followsOpenOccurrence(item, textContext.now) && (
+            <DueCaption>{describeLastDose(state, textContext)}</DueCaption>
+          )}
         </>
       )}
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -12,9 +12,10 @@ export function VetDisclaimerBanner(): ReactElement {
   return (
     <Touchable onPress={() => navigate('Urgent')} style={styles.banner}>
       <Icon name="medkit" size={18} color="error" />
-      <Text variant="bodySmall" style={styles.text}>
-        Not a substitute for a vet. <Text variant="labelStrong">See urgent signs</Text>
-      </Text>
+      <View style={styles.text}>
+        <Text variant="bodySmall">Not a substitute for a vet.</Text>
+        <Text variant="labelStrong">See urgent signs</Text>
+      </View>
       <Icon name="chevron-forward" size={18} />
     </Touchable>
   );
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

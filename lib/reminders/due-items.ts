@@ -90,7 +90,7 @@ export function listCompletionChoices(state: ReminderState, dueAt: number, now: 
   return takeOccurrences(candidates, { from: state.openFrom, limit: MAX_COMPLETION_CHOICES });
 }
 
-/** Skipping also closes earlier occurrences, so a future one must be the first that is open. */
-export function canSkipItem({ state, dueAt }: DueItem, now: number): boolean {
-  return dueAt <= now || dueAt === findNextOccurrence(state.schedule, state.openFrom);
+/** Reports whether `item` is in the future while an earlier occurrence is still open. */
+export function followsOpenOccurrence({ state, dueAt }: DueItem, now: number): boolean {
+  return dueAt > now && dueAt !== findNextOccurrence(state.schedule, state.openFrom);
 }

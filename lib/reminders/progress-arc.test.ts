@@ -1,5 +1,5 @@
 import { buildInstant } from '@/dev/testing/reminder-state';
-import { getArcFraction, spreadFractions } from '@/lib/reminders/progress-arc';
+import { getArcFraction, layOutMarkers, spreadFractions } from '@/lib/reminders/progress-arc';
 
 describe('getArcFraction', () => {
   it.each([
@@ -24,5 +24,14 @@ describe('spreadFractions', () => {
 
   it('reduces the gap when the positions do not fit', () => {
     expect(spreadFractions([0.5, 0.5, 0.5], 0.9)).toEqual([0, 0.5, 1]);
+  });
+});
+
+describe('layOutMarkers', () => {
+  it('keeps the sun clear of the dots on both sides', () => {
+    expect(layOutMarkers([0.25, 0.375], 0.25, 0.125)).toEqual({
+      dotFractions: [0.25, 0.625],
+      sunFraction: 0.4375,
+    });
   });
 });

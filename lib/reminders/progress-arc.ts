@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, mean } from 'es-toolkit';
 
 import { HOUR_MS } from '@/constants/durations';
 import type { TimeRange } from '@/lib/time/calendar';
@@ -50,4 +50,17 @@ export function spreadFractions(fractions: readonly number[], preferredGap: numb
     previous = Math.min(Math.max(fraction, previous + gap), 1 - (lastIndex - index) * gap);
     return previous;
   });
+}
+
+/** Spreads the ascending `dotFractions` together with the sun, which is as wide as two dots. */
+export function layOutMarkers(
+  dotFractions: readonly number[],
+  sunFraction: number,
+  preferredGap: number,
+): { dotFractions: number[]; sunFraction: number } {
+  const sunIndex = dotFractions.filter((fraction) => fraction <= sunFraction).length;
+  const markers = [...dotFractions, sunFraction, sunFraction].sort((left, right) => left - right);
+  const spread = spreadFractions(markers, preferredGap);
+  const sunEdges = spread.splice(sunIndex, 2);
+  return { dotFractions: spread, sunFraction: mean(sunEdges) };
 }
