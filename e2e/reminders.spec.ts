@@ -116,10 +116,13 @@ test('a new household sets up a routine in two taps', async ({ household, openPh
 
   await phone.pressButton('Set up a routine');
   await phone.pressButton('Add');
-  await expect(phone.getText('0 of 4 done')).toBeVisible();
+  await expect(phone.getText('7 reminders added')).toBeVisible();
   await phone.waitForSync();
 
-  await expect(phone.getButton(/^Complete /)).toHaveCount(4);
+  const dailyRows = phone.getButton(
+    /^Complete (Breakfast|Fresh hay|Evening greens|Clean the litter)/,
+  );
+  await expect(dailyRows).toHaveCount(4);
 });
 
 test('deleting an edited reminder returns to Today without asking about the edits', async ({

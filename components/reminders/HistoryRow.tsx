@@ -33,7 +33,7 @@ export function HistoryRow({ entry, showsReminder, textContext }: HistoryRowProp
   const canComplete = usePermissions().canCreate('reminderEvents');
   const { icon, color } = OUTCOME_ICONS[event?.action ?? 'missed'];
   const dueText = joinDetails([
-    `Due ${textContext.formatter.formatTime(dueAt)}`,
+    textContext.formatter.formatTime(dueAt),
     describeCourseProgress(state, dueAt),
   ]);
   const occurrenceLabel = describeOccurrence(entry, textContext);

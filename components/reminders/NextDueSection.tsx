@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DueActions } from '@/components/reminders/DueActions';
-import { DueCaption } from '@/components/reminders/DueCaption';
 import { DUE_STATUS_COLORS } from '@/components/reminders/status-styles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section, SectionBody } from '@/components/ui/Section';
@@ -27,26 +26,25 @@ export function NextDueSection({ item, textContext }: NextDueSectionProps): Reac
   const { state, dueAt, status } = item;
   const canAct = usePermissions().canCreate('reminderEvents');
   const progress = getCourseProgress(state, dueAt);
-  const hasPassed = status === 'late' || status === 'overdue';
+  const passedColor =
+    status === 'late' || status === 'overdue' ? DUE_STATUS_COLORS[status] : undefined;
   return (
     <Section
       title="Next due"
       aria-label="Next due"
       icon="alarm"
-      color={hasPassed ? DUE_STATUS_COLORS[status] : 'primary'}
+      color={passedColor}
       accessory={describeCourseProgress(state, dueAt)}
     >
       {progress && <CourseProgressBar {...progress} />}
       <ListRow
-        title={textContext.formatter.formatRelativeDateTime(dueAt, textContext.now)}
-        subtitle={
-          <>
-            {status !== 'upcoming' && (
-              <DueCaption status={status}>{describeDueStatus(item, textContext)}</DueCaption>
-            )}
-            <DueCaption>{describeLastDose(state, textContext)}</DueCaption>
-          </>
+        title={
+          status === 'upcoming'
+            ? textContext.formatter.formatRelativeDateTime(dueAt, textContext.now)
+            : describeDueStatus(item, textContext)
         }
+        titleColor={passedColor}
+        subtitle={describeLastDose(state, textContext)}
         actions={canAct && <DueActions item={item} textContext={textContext} />}
       />
     </Section>

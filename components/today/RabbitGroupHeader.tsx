@@ -11,6 +11,7 @@ import { formatRabbitNames } from '@/lib/reminders/due-text';
 
 const AVATAR_SIZE = 36;
 const SHARED_AVATAR_SIZE = 24;
+const MAX_TITLE_NAME_COUNT = 4;
 
 export function RabbitGroupHeader({ rabbit, now }: { rabbit: Rabbit; now: number }): ReactElement {
   const { navigate } = useNavigation();
@@ -38,6 +39,8 @@ export function RabbitGroupHeader({ rabbit, now }: { rabbit: Rabbit; now: number
 }
 
 export function SharedGroupHeader({ rabbits }: { rabbits: readonly Rabbit[] }): ReactElement {
+  const names = formatRabbitNames(rabbits);
+  const hasNamesInTitle = rabbits.length <= MAX_TITLE_NAME_COUNT;
   return (
     <ListRow
       hasDivider={false}
@@ -50,9 +53,9 @@ export function SharedGroupHeader({ rabbits }: { rabbits: readonly Rabbit[] }): 
           ))}
         </View>
       }
-      title={formatRabbitNames(rabbits)}
+      title={hasNamesInTitle ? names : `${rabbits.length} rabbits`}
       titleVariant="sectionTitle"
-      subtitle="Shared reminders"
+      subtitle={hasNamesInTitle ? 'Shared reminders' : names}
     />
   );
 }

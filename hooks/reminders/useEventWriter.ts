@@ -58,6 +58,7 @@ export function useEventWriter(): EventWriter {
         title: DOSE_WARNING_TITLES[warnings[0].kind],
         message: warnings.map((warning) => describeDoseWarning(warning, textContext)).join('\n\n'),
         confirmLabel: 'Record anyway',
+        isDestructive: true,
       });
       if (!isConfirmed) return null;
     }
