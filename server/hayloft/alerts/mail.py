@@ -20,7 +20,7 @@ def build_alert_mail(
 ) -> MailContent:
     signs = list_urgent_signs(log.data)
     details = [
-        Detail("What was logged", ", ".join(signs)),
+        Detail("What was logged", ", ".join(signs).capitalize()),
         Detail("When", format_instant(log.at, household.time_zone)),
     ]
     if log.notes:

@@ -2,11 +2,18 @@
 
 import smtplib
 import ssl
+from email import charset
 
 from flask import current_app
 from flask_mail import Connection, Message
 
 SMTP_TIMEOUT_SECONDS = 30
+
+# Importing Flask-Mail turns body encoding off. A long note would then exceed SMTP's limit of
+# 998 bytes per line, and the server would refuse the mail.
+charset.add_charset(
+    "utf-8", header_enc=charset.SHORTEST, body_enc=charset.QP, output_charset="utf-8"
+)
 
 
 class SmtpMailTransport:

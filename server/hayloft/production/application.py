@@ -17,12 +17,10 @@ from hayloft.services import Services
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s"
 
 # A request waits for the rate limiter's Redis calls. All others run on the executor.
-REQUEST_REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
-BACKGROUND_REDIS_OPTIONS = {
-    "socket_connect_timeout": 2,
-    "socket_timeout": 5,
-    "socket_keepalive": True,
-}
+RATE_LIMIT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+BROKER_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5, "socket_keepalive": True}
+# A read timeout would end an idle subscription, and events would be lost until it is renewed.
+PUBSUB_OPTIONS = {**BROKER_OPTIONS, "socket_timeout": None}
 
 
 class CeleryTaskQueue:
@@ -38,7 +36,7 @@ def create_production_app() -> Flask:
         executor=ThreadPoolExecutor(max_workers=4, thread_name_prefix="after-commit"),
         task_queue=CeleryTaskQueue(),
         mail_transport=SmtpMailTransport(),
-        socket_manager=RedisManager(redis_url, redis_options=BACKGROUND_REDIS_OPTIONS),
+        socket_manager=RedisManager(redis_url, redis_options=PUBSUB_OPTIONS),
     )
     return create_app(settings | _build_redis_config(redis_url), services)
 
@@ -47,13 +45,13 @@ def _build_redis_config(redis_url: str) -> dict[str, object]:
     return {
         "CELERY": {
             "broker_url": redis_url,
-            "broker_transport_options": BACKGROUND_REDIS_OPTIONS,
+            "broker_transport_options": BROKER_OPTIONS,
             # The worker waits for Redis indefinitely instead of exiting.
             "broker_connection_max_retries": None,
             "task_time_limit": 30 * 60,
         },
         "RATELIMIT_STORAGE_URI": redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": REQUEST_REDIS_OPTIONS,
+        "RATELIMIT_STORAGE_OPTIONS": RATE_LIMIT_OPTIONS,
         # While Redis is down, each process counts in its own memory.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "RATELIMIT_SWALLOW_ERRORS": True,
@@ -64,5 +62,6 @@ def _configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.addFilter(RequestIdFilter())
     logging.basicConfig(level=level, format=LOG_FORMAT, handlers=[handler])
-    # At INFO it logs rate-limit keys, which contain email addresses.
-    logging.getLogger("flask-limiter").setLevel(logging.WARNING)
+    # At INFO these log email addresses and the packets that hold session tokens.
+    for name in ["flask-limiter", "engineio.server", "socketio.server"]:
+        logging.getLogger(name).setLevel(logging.WARNING)

@@ -18,7 +18,7 @@ main {
 }
 
 h1, p { margin: 0; }
-h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.2; }
+h1 { font-size: clamp(1.5rem, 8vw, 1.75rem); font-weight: 800; line-height: 1.2; text-wrap: balance; }
 strong { color: var(--on-surface); }
 a { color: var(--primary); font-weight: 700; text-decoration: none; }
 a:active, button:active { opacity: 0.75; }

@@ -7,8 +7,8 @@ from hayloft.article_notes.routes import MAX_NOTE_COUNT
 from hayloft.clock import get_current_time
 from hayloft.extensions import db
 
-EARLIER = "2026-01-01T08:00:00Z"
-LATER = "2026-01-01T09:00:00Z"
+EARLIER = "2026-01-01T08:00:00.000Z"
+LATER = "2026-01-01T09:00:00.000Z"
 
 
 def save_note(client, text, updated_at=EARLIER, article_id="diet"):

@@ -46,19 +46,20 @@ def inbox(certificate_path):
     server.stop()
 
 
-def send_message():
-    SmtpMailTransport().send(Message(SUBJECT, [RECIPIENT], "Grüße", sender="hello@hayloft.test"))
+def send_message(text):
+    SmtpMailTransport().send(Message(SUBJECT, [RECIPIENT], text, sender="hello@hayloft.test"))
 
 
-def test_non_ascii_mail_is_delivered_over_starttls(inbox, certificate_path, monkeypatch):
+@pytest.mark.parametrize("text", ["Grüße 🐇", "n" * 5000], ids=["non-ASCII", "long line"])
+def test_text_is_delivered_over_starttls(inbox, certificate_path, monkeypatch, text):
     monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
 
-    send_message()
+    send_message(text)
 
-    assert inbox.wait_for_text(RECIPIENT, SUBJECT).strip() == "Grüße"
+    assert inbox.wait_for_text(RECIPIENT, SUBJECT).strip() == text
 
 
 @pytest.mark.usefixtures("inbox")
 def test_untrusted_certificate_is_refused():
     with pytest.raises(ssl.SSLCertVerificationError):
-        send_message()
+        send_message("Hello")

@@ -2,8 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
 
+from redis import Redis
+
 from hayloft.clock import get_current_time
+from hayloft.production.application import BROKER_OPTIONS
 from tests.support.account_pages import exchange_code, find_link, submit_form, submit_sign_in
+from tests.support.processes import wait_until
 from tests.support.remote_client import RemoteClient
 
 
@@ -13,6 +17,19 @@ def test_revision_event_crosses_processes(deployment, household, connect_socket)
     household.create_log(deployment.urls[0])
 
     assert socket.wait_for_event("revision", {"householdId": household.id, "revision": 3})
+
+
+def test_idle_subscription_outlasts_the_read_timeout(deployment, connect_socket):
+    connect_socket(deployment.urls[1])
+    redis = Redis.from_url(deployment.redis_url)
+
+    def has_idle_subscriber():
+        subscribers = redis.client_list("pubsub")
+        return any(
+            int(client["idle"]) > BROKER_OPTIONS["socket_timeout"] + 2 for client in subscribers
+        )
+
+    assert wait_until(has_idle_subscriber, "an idle subscriber")
 
 
 def test_sign_out_ends_events_in_another_process(deployment, household, connect_socket):

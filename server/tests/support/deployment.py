@@ -56,9 +56,10 @@ class Deployment:
         redis_port, self._smtp_port, *server_ports = find_free_ports(4)
         self._directory = directory
         self.database_url = database_url
+        self.redis_url = f"redis://{LOOPBACK}:{redis_port}"
         self.inbox = Inbox()
         self.urls = [f"http://{LOOPBACK}:{port}" for port in server_ports]
-        self._environment = self._build_environment(redis_port)
+        self._environment = self._build_environment()
 
         redis_options = [
             "--bind",
@@ -115,14 +116,14 @@ class Deployment:
     def _define_process(self, name, command, ready_text):
         return ProcessGroup(command, self._environment, self._directory / f"{name}.log", ready_text)
 
-    def _build_environment(self, redis_port):
+    def _build_environment(self):
         # No setting is inherited from the developer's shell.
         inherited_names = os.environ.keys() - SettingsSchema().fields.keys()
         media_directory = self._directory / "media"
         media_directory.mkdir()
         return {name: os.environ[name] for name in inherited_names} | {
             "DATABASE_URL": self.database_url,
-            "REDIS_URL": f"redis://{LOOPBACK}:{redis_port}",
+            "REDIS_URL": self.redis_url,
             "SECRET_KEY": secrets.token_hex(32),
             "PUBLIC_URL": self.urls[0],
             "MEDIA_DIRECTORY": str(media_directory),

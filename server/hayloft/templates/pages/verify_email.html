@@ -2,7 +2,7 @@
 {% from "pages/macros.html" import render_form %}
 
 {% block title %}Confirm your email{% endblock %}
-{% block description %}Urgent alerts and medication reminders will go to <strong>{{ email }}</strong>.{% endblock %}
+{% block description %}We’ll send urgent alerts and medication reminders to <strong>{{ email }}</strong>.{% endblock %}
 
 {% block content %}
   {{ render_form(form, "Confirm email") }}
