@@ -9,6 +9,7 @@ const COURSE_REMINDER = buildReminder({
   title: 'Meloxicam',
   category: 'medication',
   notes: '0.5 ml · Twice daily',
+  repeat: { kind: 'daily', timesOfDay: ['09:00', '21:00'] },
   vetRecordId: RECORD.id,
   medicationId: MEDICATION.id,
 });
