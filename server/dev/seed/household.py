@@ -38,16 +38,16 @@ def seed_database(time_zone: str) -> None:
     get_or_create_user(NEW_USER_EMAIL)
     user_ids = {role: get_or_create_user(email).id for role, email in MEMBER_EMAILS.items()}
     if db.session.get(Household, HOUSEHOLD_ID) is None:
-        revision = _seed_household(user_ids, time_zone)
+        revision = seed_household(HOUSEHOLD_ID, user_ids, time_zone)
         _seed_records(Seeder(revision, user_ids[Role.OWNER], user_ids[Role.CAREGIVER]))
     db.session.commit()
 
 
-def _seed_household(user_ids: dict[Role, UUID], time_zone: str) -> Revision:
-    revision = Revision(HOUSEHOLD_ID, number=1, time_zone=time_zone)
+def seed_household(household_id: UUID, user_ids: dict[Role, UUID], time_zone: str) -> Revision:
+    revision = Revision(household_id, number=1, time_zone=time_zone)
     created_at = get_current_time() - timedelta(days=HISTORY_DAYS + 2)
     household = Household(
-        id=HOUSEHOLD_ID,
+        id=household_id,
         name="Burrow",
         time_zone=time_zone,
         created_by=user_ids[Role.OWNER],

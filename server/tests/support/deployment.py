@@ -59,7 +59,7 @@ class Deployment:
         self.redis_url = f"redis://{LOOPBACK}:{redis_port}"
         self.inbox = Inbox()
         self.urls = [f"http://{LOOPBACK}:{port}" for port in server_ports]
-        self._environment = self._build_environment()
+        self.environment = self._build_environment()
 
         redis_options = [
             "--bind",
@@ -71,19 +71,19 @@ class Deployment:
             "--save",
             "",
         ]
-        self.redis = self._define_process(
+        self.redis = self.define_process(
             "redis", ["redis-server", *redis_options], "Ready to accept"
         )
         self.servers = [
-            self._define_process(
+            self.define_process(
                 f"gunicorn-{port}", [*GUNICORN_COMMAND, f"--bind={LOOPBACK}:{port}"], "Worker ready"
             )
             for port in server_ports
         ]
-        self.worker = self._define_process(
+        self.worker = self.define_process(
             "worker", [*CELERY_COMMAND, "worker", "--concurrency=1"], " ready."
         )
-        self.beat = self._define_process(
+        self.beat = self.define_process(
             "beat", [*CELERY_COMMAND, "beat", f"--schedule={directory}/schedule"], "beat: Starting"
         )
 
@@ -108,13 +108,13 @@ class Deployment:
         subprocess.run(
             command,
             cwd=SERVER_DIRECTORY,
-            env=self._environment,
+            env=self.environment,
             timeout=TIMEOUT_SECONDS,
             check=True,
         )
 
-    def _define_process(self, name, command, ready_text):
-        return ProcessGroup(command, self._environment, self._directory / f"{name}.log", ready_text)
+    def define_process(self, name, command, ready_text):
+        return ProcessGroup(command, self.environment, self._directory / f"{name}.log", ready_text)
 
     def _build_environment(self):
         # No setting is inherited from the developer's shell.
