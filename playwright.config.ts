@@ -10,22 +10,21 @@ import {
   USES_DEV_SERVERS,
 } from './e2e/support/environment';
 
-const webServers = [
-  {
-    command: `poetry run python -m dev.serve --host 127.0.0.1 --port ${API_PORT} --preview-origin ${PREVIEW_URL} --time-zone ${TIME_ZONE} --no-reload --temporary-database`,
-    cwd: 'server',
-    url: `${API_URL}/health`,
-    timeout: 180_000,
-    stderr: 'ignore' as const,
-    gracefulShutdown: { signal: 'SIGINT' as const, timeout: 15_000 },
-  },
-  {
-    command: `npm run build:preview && sirv dev/build --single --quiet --port ${PREVIEW_PORT}`,
-    env: { EXPO_PUBLIC_API_URL: API_URL },
-    url: PREVIEW_URL,
-    timeout: 900_000,
-  },
-];
+const apiServer = {
+  command: `poetry run python -m dev.serve --host 127.0.0.1 --port ${API_PORT} --preview-origin ${PREVIEW_URL} --time-zone ${TIME_ZONE} --no-reload --temporary-database`,
+  cwd: 'server',
+  url: `${API_URL}/health`,
+  timeout: 180_000,
+  stderr: 'ignore' as const,
+  gracefulShutdown: { signal: 'SIGINT' as const, timeout: 15_000 },
+};
+
+export const previewServer = {
+  command: `npm run build:preview && sirv dev/build --single --quiet --port ${PREVIEW_PORT}`,
+  env: { EXPO_PUBLIC_API_URL: API_URL },
+  url: PREVIEW_URL,
+  timeout: 900_000,
+};
 
 export default defineConfig({
   outputDir: 'build/test-results',
@@ -56,5 +55,5 @@ export default defineConfig({
       use: { deviceScaleFactor: 2 },
     },
   ],
-  webServer: USES_DEV_SERVERS ? [] : webServers,
+  webServer: USES_DEV_SERVERS ? [] : [apiServer, previewServer],
 });

@@ -32,10 +32,11 @@ export function registerUser(displayName: string) {
   });
 }
 
+export function signInUser(email: string) {
+  return authenticateUser('/auth/authorize', { email, password: PASSWORD });
+}
+
 /** Signs in to the seeded household. Tests share it, so they must not change it. */
 export function signInSeedUser(role: 'owner' | 'caregiver' | 'viewer') {
-  return authenticateUser('/auth/authorize', {
-    email: `${role}@hayloft.test`,
-    password: PASSWORD,
-  });
+  return signInUser(`${role}@hayloft.test`);
 }
