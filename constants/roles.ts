@@ -10,4 +10,4 @@ export const ROLE_DETAILS = {
   viewer: { label: 'Viewer', description: 'Sees everything and changes nothing.' },
 } as const;
 
-export const ROLES = ['caregiver', 'viewer', 'owner'] as const;
+export const ROLES = ['owner', 'caregiver', 'viewer'] as const;

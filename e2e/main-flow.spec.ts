@@ -1,4 +1,5 @@
 import type { Phone } from '@/e2e/support/phone';
+import { getTestTime } from '@/e2e/support/reminders';
 import { expect, test } from '@/e2e/support/test';
 import { generateEmail, PASSWORD } from '@/e2e/support/users';
 
@@ -15,8 +16,8 @@ async function registerThroughSignInPage(phone: Phone, displayName: string) {
 
 test('two new members share a log and a reminder', async ({ openPhone }) => {
   test.slow();
-  const alex = await openPhone(null);
-  const sam = await openPhone(null);
+  const alex = await openPhone(null, { now: getTestTime('09:30') });
+  const sam = await openPhone(null, { now: getTestTime('09:30') });
 
   await test.step('Alex creates Burrow and adds Clover', async () => {
     await registerThroughSignInPage(alex, 'Alex');
@@ -53,6 +54,7 @@ test('two new members share a log and a reminder', async ({ openPhone }) => {
   await test.step('Sam completes the daily reminder that Alex adds', async () => {
     await alex.pressButton(/^Add (a )?reminder/);
     await alex.fillField('Title', 'Breakfast');
+    await alex.chooseOption('Meal');
     await alex.pressButton('Save');
     await sam.pressButton(/^Complete Breakfast/);
     await expect(alex.getText(/Done .* by Sam/)).toBeVisible();

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.xl,
   },
-  actions: { gap: SPACING.sm, padding: SPACING.xl },
+  actions: { gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecords } from '@/hooks/useRecords';
-import { describeAccess } from '@/lib/household/member-access';
+import { describeAccess, sortMembers } from '@/lib/household/member-access';
 
 export function MembersSection(): ReactElement {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ export function MembersSection(): ReactElement {
     <Section color="household" icon="people" title="Members">
       <QueryState query={membersQuery}>
         {(members) =>
-          members.map((member) => (
+          sortMembers(members).map((member) => (
             <ListRow
               key={member.id}
               leading={<MemberAvatar member={member} />}

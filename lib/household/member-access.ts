@@ -1,6 +1,7 @@
+import { sortBy } from 'es-toolkit';
 import { mixed, object, type ObjectSchema, string } from 'yup';
 
-import { ROLE_DETAILS } from '@/constants/roles';
+import { ROLE_DETAILS, ROLES } from '@/constants/roles';
 import type { Member, Role } from '@/lib/api/types';
 import type { Formatter } from '@/lib/format/formatter';
 import {
@@ -53,6 +54,10 @@ export function describeAccess(access: MemberAccess, formatter: Formatter): stri
   const { label } = ROLE_DETAILS[access.role];
   const { lastDate } = toAccessFormValues(access, formatter.timeZone);
   return lastDate ? `${label} through ${formatter.formatDate(lastDate, 'weekdayDayMonth')}` : label;
+}
+
+export function sortMembers(members: readonly Member[]): Member[] {
+  return sortBy(members, [({ role }) => ROLES.indexOf(role), 'displayName']);
 }
 
 export function isLastOwner(members: readonly Member[], userId: string): boolean {
