@@ -1,5 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
 from dev.databases import create_temporary_database
@@ -31,5 +29,5 @@ def connect_socket(household):
         return socket
 
     yield connect_to_server
-    with ThreadPoolExecutor(max_workers=100) as executor:
-        executor.map(RemoteSocket.close, sockets)
+    for socket in sockets:
+        socket.close()
