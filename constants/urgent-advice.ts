@@ -1,7 +1,8 @@
 export const WARNING_SIGNS = [
   'Not eating, or no droppings',
   'Hard or swollen belly',
-  'Labored or open-mouth breathing, or blue lips',
+  'Labored or open-mouth breathing',
+  'Blue lips',
   'Hunched, limp or grinding teeth loudly',
   'Watery diarrhea',
   'Head tilt, seizure or collapse',

@@ -22,13 +22,13 @@ export function UrgentScreen(): ReactElement {
         message="if your rabbit is sick, injured, not eating or shows any sign below. Rabbits hide illness, and hours matter."
       />
       {hasHousehold && <OpenAlertCards />}
+      {hasHousehold && <EmergencyCardLinks />}
       <AdviceSection
         title="Warning signs"
         color="error"
         itemIcon="alert-circle"
         items={WARNING_SIGNS}
       />
-      {hasHousehold && <EmergencyCardLinks />}
       <AdviceSection
         title="On the way"
         color="primary"

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { RabbitAvatar } from '@/components/rabbits/RabbitAvatar';
-import { ListRow } from '@/components/ui/ListRow';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Section } from '@/components/ui/Section';
 import { useRabbits } from '@/hooks/rabbits/useRabbits';
 
@@ -11,16 +12,18 @@ export function EmergencyCardLinks(): ReactElement | null {
   const { activeRabbits } = useRabbits();
   if (activeRabbits.length === 0) return null;
   return (
-    <Section color="rabbits" title="Show the vet">
-      {activeRabbits.map((rabbit) => (
-        <ListRow
-          key={rabbit.id}
-          leading={<RabbitAvatar rabbit={rabbit} size={36} />}
-          title={`${rabbit.name}’s emergency card`}
-          subtitle="Weight, medicines, last food and droppings"
-          onPress={() => navigation.navigate('EmergencyCard', { rabbitId: rabbit.id })}
-        />
-      ))}
+    <Section isPadded color="rabbits" title="Show the vet" accessory="Emergency cards">
+      <ChipRow isScrollable>
+        {activeRabbits.map((rabbit) => (
+          <Chip
+            key={rabbit.id}
+            leading={<RabbitAvatar rabbit={rabbit} size={26} />}
+            label={rabbit.name}
+            aria-label={`${rabbit.name}’s emergency card`}
+            onPress={() => navigation.navigate('EmergencyCard', { rabbitId: rabbit.id })}
+          />
+        ))}
+      </ChipRow>
     </Section>
   );
 }

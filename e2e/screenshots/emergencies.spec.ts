@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@/constants/durations';
 import { captureScene } from '@/e2e/support/capture-scene';
-import { REGULAR_VET } from '@/e2e/support/care-records';
+import { addCloverWithRecords } from '@/e2e/support/care-records';
 import { captureReport } from '@/e2e/support/reports';
 import { expect, test } from '@/e2e/support/test';
 import { signInSeedUser } from '@/e2e/support/users';
@@ -41,8 +41,7 @@ test('vet contacts and the care sheet', async ({ openPhone }) => {
 });
 
 test('open and resolved alert', async ({ household, openPhone }) => {
-  const { id: rabbitId } = await household.addRabbit();
-  await household.addRecord('vetContacts', REGULAR_VET);
+  const rabbitId = await addCloverWithRecords(household);
   for (const [index, log] of URGENT_LOGS.entries()) {
     const at = toIsoString(Date.now() - (index + 1) * HOUR_MS);
     await household.addRecord('logs', { ...log, rabbitId, at });
@@ -50,6 +49,9 @@ test('open and resolved alert', async ({ household, openPhone }) => {
   const phone = await openPhone(household.owner);
   await phone.waitForSync();
   await captureScene(phone.page, 'urgent-alert');
+  await phone.pressButton('Emergency card for Clover');
+  await captureReport(phone, 'emergency-card-urgent-pdf');
+  await phone.pressButton('Back');
   await phone.pressButton('Resolve alert for Clover');
   await expect(phone.getText('Earlier alert for Clover')).toBeVisible();
   await captureScene(phone.page, 'urgent-alert-resolved');

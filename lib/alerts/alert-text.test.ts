@@ -23,6 +23,6 @@ it('merges the logs of a repeated sign', () => {
   );
 
   expect(summarizeSigns(logs, CONTEXT)).toMatchObject([
-    { attribution: 'Logged by Sam, 18:00 · 2 times since 12:00' },
+    { attribution: 'Logged by Sam, 18:00\n2 times since 12:00' },
   ]);
 });

@@ -1,7 +1,6 @@
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 
 import type { AlertResolution, LogEntry } from '@/lib/api/types';
-import { joinDetails } from '@/lib/format/text';
 import { isUrgentTag } from '@/lib/alerts/urgent-signs';
 import { describeAppetite, describeFecalOutput, describeTag } from '@/lib/logs/describe-log';
 
@@ -43,10 +42,10 @@ export function summarizeSigns(
     const [latestLog, ...earlierLogs] = logs;
     if (!latestLog) return [];
     const firstLog = earlierLogs.at(-1);
-    const attribution = joinDetails([
+    const attribution = compact([
       `Logged ${describeAuthorship(latestLog, context)}`,
       firstLog && `${logs.length} times since ${context.describeInstant(Date.parse(firstLog.at))}`,
-    ]);
+    ]).join('\n');
     return { sign, attribution, notes: latestLog.notes };
   });
 }

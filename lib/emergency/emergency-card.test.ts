@@ -80,7 +80,9 @@ it('states the last dose of a current medication', async () => {
   const reminders = [buildReminder({ title: 'Meloxicam', category: 'medication' })];
   const reminderEvents = [buildReminderEvent({ at: buildIsoTime(9, '08:05') })];
 
-  expect(await renderCard({ reminders, reminderEvents })).toMatch(/Last dose.*Jan 9.*8:05/);
+  expect(await renderCard({ reminders, reminderEvents })).toContain(
+    'Last recorded dose Jan 9, 2027, 08:05',
+  );
 });
 
 it("omits another rabbit's records", async () => {
