@@ -1,8 +1,13 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import {
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetBackdrop } from '@/components/ui/SheetBackdrop';
 import { OpenSheetCountContext } from '@/components/ui/SheetProvider';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useToastController } from '@/hooks/ui/useToast';
@@ -47,6 +52,23 @@ export function SheetModal({
     };
   }, [hideToast, setOpenSheetCount]);
 
+  // Null after unmounting, so that a press during the closing animation is ignored.
+  const backdropHandlerRef = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    backdropHandlerRef.current = onBackdropPress;
+    return () => {
+      backdropHandlerRef.current = null;
+    };
+  }, [onBackdropPress]);
+
+  // The library uses this as a component type, so a new identity would remount it during a press.
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...backdropProps} onPress={() => backdropHandlerRef.current?.()} />
+    ),
+    [],
+  );
+
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.
     if (modalRef.current) onDismiss();
@@ -68,20 +90,7 @@ export function SheetModal({
       handleComponent={SheetHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.surface }]}
-      backdropComponent={(backdropProps) => (
-        <BottomSheetBackdrop
-          {...backdropProps}
-          appearsOnIndex={0}
-          disappearsOnIndex={-1}
-          opacity={1}
-          pressBehavior={0}
-          onPress={onBackdropPress}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
-        />
-      )}
+      backdropComponent={renderBackdrop}
     >
       <BottomSheetView>{children}</BottomSheetView>
     </BottomSheetModal>
