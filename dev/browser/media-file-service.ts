@@ -51,6 +51,6 @@ export function createBrowserMediaFileService(): MediaFileService {
     readDataUri: async (uri) => encodeDataUri(await fetchBlob(uri)),
     createUploadPart: (uri) => fetchBlob(uri),
     // expo-image has no cache of its own in a browser.
-    clearImageCache: async () => {},
+    clearCaches: async () => {},
   };
 }

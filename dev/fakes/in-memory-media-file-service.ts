@@ -9,7 +9,7 @@ export class InMemoryMediaFileService implements MediaFileService {
   readonly contentsByUri = new Map<string, string>();
   /** The media keys whose download fails. */
   readonly unavailableKeys = new Set<string>();
-  clearImageCacheCount = 0;
+  clearCachesCount = 0;
 
   async listFiles(userId: string): Promise<Record<string, string>> {
     const prefix = buildUri({ userId, key: '' });
@@ -40,8 +40,8 @@ export class InMemoryMediaFileService implements MediaFileService {
     return new Blob([this.readContent(uri)], { type: 'image/jpeg' });
   }
 
-  async clearImageCache(): Promise<void> {
-    this.clearImageCacheCount += 1;
+  async clearCaches(): Promise<void> {
+    this.clearCachesCount += 1;
   }
 
   private readContent(uri: string): string {

@@ -1,4 +1,12 @@
-import { buildRabbit, HOUSEHOLD_ID, OTHER_USER_ID, USER_ID } from '@/dev/testing/factories';
+import { setImmediate } from 'node:timers/promises';
+
+import {
+  buildLog,
+  buildRabbit,
+  HOUSEHOLD_ID,
+  OTHER_USER_ID,
+  USER_ID,
+} from '@/dev/testing/factories';
 import { interceptUploads, startMediaDevice } from '@/dev/testing/media-device';
 import { DETACHED_RETENTION_MS } from '@/lib/media/media-cleanup';
 
@@ -24,6 +32,31 @@ it('keeps the image of an open form', async () => {
   await device.syncAll();
 
   expect(await device.listLocalKeys()).toEqual([key]);
+});
+
+it('keeps the file of a record whose partition is unreadable', async () => {
+  const device = await startMediaDevice();
+  const { key } = await device.addPhoto();
+  await device.syncEngine.closeAccount();
+  const storageKeys = await device.storage.getAllKeys();
+  await device.storage.multiRemove(
+    storageKeys.filter((storageKey) => storageKey.includes('/photos/')),
+  );
+  await device.syncEngine.openAccount(USER_ID);
+
+  await device.media.syncMedia();
+
+  expect(await device.listLocalKeys()).toEqual([key]);
+});
+
+it('reads no photo records when a log is saved', async () => {
+  const { syncEngine } = await startMediaDevice();
+  const listRecords = jest.spyOn(syncEngine, 'listRecords');
+
+  await syncEngine.createRecord(HOUSEHOLD_ID, 'logs', buildLog());
+  await setImmediate();
+
+  expect(listRecords).not.toHaveBeenCalled();
 });
 
 describe('after the retention period', () => {
@@ -99,7 +132,7 @@ describe('after the loss of a household', () => {
 
     await device.syncAll();
 
-    expect(device.mediaFiles.clearImageCacheCount).toBe(1);
+    expect(device.mediaFiles.clearCachesCount).toBe(1);
   });
 });
 
@@ -113,5 +146,5 @@ it('leaves no file, stored value or cached image after eraseMedia', async () => 
 
   expect(await device.listLocalKeys()).toEqual([]);
   expect(await device.storage.getAllKeys()).toEqual([]);
-  expect(device.mediaFiles.clearImageCacheCount).toBe(1);
+  expect(device.mediaFiles.clearCachesCount).toBe(1);
 });

@@ -50,7 +50,7 @@ export async function clearLostHouseholdImages(
 ): Promise<void> {
   const knownIds = await listEntries(context, 'household');
   for (const lostId of difference(knownIds, householdIds)) {
-    await context.mediaFiles.clearImageCache();
+    await context.mediaFiles.clearCaches();
     await removeEntry(context, 'household', lostId);
   }
   for (const newId of difference(householdIds, knownIds)) {
@@ -66,5 +66,5 @@ export async function eraseUserMedia(
   for (const key of Object.keys(await mediaFiles.listFiles(userId))) {
     await mediaFiles.deleteFile({ userId, key });
   }
-  await mediaFiles.clearImageCache();
+  await mediaFiles.clearCaches();
 }

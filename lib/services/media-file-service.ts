@@ -24,6 +24,6 @@ export interface MediaFileService {
   readDataUri(uri: string): Promise<string>;
   /** Returns the value for `FormData.append` that uploads the file at `uri`. */
   createUploadPart(uri: string): Promise<Blob>;
-  /** Empties the image component's memory and disk caches. */
-  clearImageCache(): Promise<void>;
+  /** Empties the image component's caches, and deletes temporary images and shared exports. */
+  clearCaches(): Promise<void>;
 }

@@ -63,3 +63,12 @@ it('erases the cached records when signing out offline', async () => {
 
   expect([...fakes.storage.values.values()].join()).not.toMatch(/Clover|Burrow/);
 });
+
+it('erases the media at sign-out when the cache cannot be erased', async () => {
+  const { fakes, services } = await createSyncedTestApp();
+  jest.spyOn(fakes.storage, 'multiRemove').mockRejectedValueOnce(new Error('Database is locked'));
+
+  await expect(services.session.signOut()).rejects.toThrow('Failed to remove');
+
+  expect(fakes.mediaFiles.clearCachesCount).toBe(1);
+});

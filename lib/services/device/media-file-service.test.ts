@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { createDeviceMediaFileService } from '@/lib/services/device/media-file-service';
+import { openTemporaryDirectory } from '@/lib/services/device/temporary-files';
 
 const REMOTE_FILE = {
   uri: 'https://api.hayloft.test/media/clover',
@@ -98,8 +99,19 @@ it.each(['clearMemoryCache', 'clearDiskCache'])(
   async (methodName) => {
     const clearCache = jest.spyOn(Image, methodName).mockResolvedValue(true);
 
-    await mediaFiles.clearImageCache();
+    await mediaFiles.clearCaches();
 
     expect(clearCache).toHaveBeenCalledTimes(1);
   },
 );
+
+it.each(['ImagePicker', 'shared'])('clears the cache directory %s', async (directoryName) => {
+  const file = new File(openTemporaryDirectory(directoryName), 'clover');
+  file.write('private');
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+
+  await mediaFiles.clearCaches();
+
+  expect(file.exists).toBe(false);
+});

@@ -2,6 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { generateId } from '@/lib/ids';
+import {
+  deleteTemporaryFiles,
+  openTemporaryDirectory,
+} from '@/lib/services/device/temporary-files';
 import type { MediaFileId, MediaFileService } from '@/lib/services/media-file-service';
 
 const FILE_EXTENSION = '.jpg';
@@ -36,7 +40,10 @@ export function createDeviceMediaFileService(): MediaFileService {
 
     // Android streams into the destination and leaves a partial file there after a failure.
     async downloadFile(fileId, { uri, headers }) {
-      const temporaryFile = new File(Paths.cache, generateId() + FILE_EXTENSION);
+      const temporaryFile = new File(
+        openTemporaryDirectory('downloads'),
+        generateId() + FILE_EXTENSION,
+      );
       await File.downloadFileAsync(uri, temporaryFile, { headers });
       return importFile(fileId, temporaryFile.uri);
     },
@@ -52,7 +59,8 @@ export function createDeviceMediaFileService(): MediaFileService {
     createUploadPart: async (uri) =>
       ({ uri, name: Paths.basename(uri), type: MIME_TYPE }) as unknown as Blob,
 
-    async clearImageCache() {
+    async clearCaches() {
+      deleteTemporaryFiles();
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };

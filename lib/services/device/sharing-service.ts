@@ -1,9 +1,13 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { ApiError } from '@/lib/api/api-error';
+import {
+  deleteTemporaryDirectory,
+  openTemporaryDirectory,
+} from '@/lib/services/device/temporary-files';
 import type { SharingService } from '@/lib/services/sharing-service';
 
 // iOS ignores the document's `@page` margin. The unit is points.
@@ -11,11 +15,9 @@ const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 /** Deletes the previously shared file, so exports do not accumulate in the cache directory. */
 function prepareOutputFile(title: string, extension: string): File {
-  const outputDirectory = new Directory(Paths.cache, 'shared');
-  if (outputDirectory.exists) outputDirectory.delete();
-  outputDirectory.create();
+  deleteTemporaryDirectory('shared');
   return new File(
-    outputDirectory,
+    openTemporaryDirectory('shared'),
     `${title.replace(/[\s"#%*/:<>?[\\\]^`{|}]+/g, '-')}.${extension}`,
   );
 }
