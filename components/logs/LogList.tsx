@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { LogRow } from '@/components/logs/LogRow';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +25,7 @@ interface LogListProps {
 type ListItem = CalendarDate | LocalRecord<LogEntry>;
 
 // A log added while the list is scrolled less than this far is brought into view.
-const CONTENT_POSITION_CONFIG = { autoscrollToTopThreshold: 100 };
+const CONTENT_POSITION_CONFIG = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 };
 
 export function LogList({ logs, onLogPress, onEndReached }: LogListProps): ReactElement {
   const { syncEngine } = useServices();
@@ -56,11 +55,11 @@ export function LogList({ logs, onLogPress, onEndReached }: LogListProps): React
   }
 
   return (
-    <FlashList
+    <FlatList
       data={dayGroups.flatMap(({ date, items }) => [date, ...items])}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      getItemType={(item) => typeof item}
+      windowSize={5}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}

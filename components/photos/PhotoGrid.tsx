@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { UploadFailureBanner } from '@/components/media/UploadFailureBanner';
 import { PhotoTile } from '@/components/photos/PhotoTile';
@@ -34,13 +33,11 @@ export function PhotoGrid({ photos, hasFloatingButton }: PhotoGridProps): ReactE
   const paddingBottom = useContentBottomPadding({ hasFloatingButton });
   const refreshProps = usePullToRefresh(syncEngine.syncAll);
   return (
-    <FlashList
+    <FlatList
       data={buildPhotoGrid(photos, timeZone)}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       renderItem={({ item, index }) => <GridItem item={item} isFirst={index === 0} />}
-      // Anchoring would leave a newly added month above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       ListHeaderComponent={<UploadFailureBanner mediaKeys={photos.map(({ key }) => key)} />}
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={{ paddingBottom }}
@@ -72,9 +69,8 @@ function PhotoRow({ photos }: { photos: readonly DatedPhoto[] }): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      {/* Index keys let FlashList recycle the tiles with their row. */}
-      {photos.map(({ photo, date }, columnIndex) => (
-        <View key={columnIndex} style={styles.column}>
+      {photos.map(({ photo, date }) => (
+        <View key={photo.id} style={styles.column}>
           <PhotoTile
             photo={photo}
             date={date}

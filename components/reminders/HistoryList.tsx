@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { HistoryRow } from '@/components/reminders/HistoryRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -41,11 +40,11 @@ export function HistoryList({ reminderId, header }: HistoryListProps): ReactElem
   }
 
   return (
-    <FlashList
+    <FlatList
       data={days.flatMap(({ date, items }) => [date, ...items])}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
-      getItemType={(item) => typeof item}
+      windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryState query={query}>
@@ -61,7 +60,6 @@ export function HistoryList({ reminderId, header }: HistoryListProps): ReactElem
       }
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={{ paddingBottom }}
     />
