@@ -1,6 +1,17 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import {
+  type AccessibilityProps,
+  Platform,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
@@ -8,6 +19,13 @@ interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'>
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+// On Android, `impactAsync` runs the vibrator even when the user has turned touch feedback off.
+function playPressHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
 }
 
 /** The base of every control: a pressed state and a light haptic. */
@@ -18,7 +36,7 @@ export function Touchable({
   ...touchableProps
 }: TouchableProps): ReactElement {
   function handlePress(): void {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    void playPressHaptic();
     onPress();
   }
 
