@@ -132,6 +132,17 @@ describe('the double-dose guard', () => {
     ]);
   });
 
+  it('finds a dose that was recorded after a recent background sync', async () => {
+    const { sendResponse, listDelivered, server, syncInBackground } =
+      await deliverReminder(MEDICATION);
+    await syncInBackground();
+    server.addRecords(HOUSEHOLD_ID, DOSE_BY_SAM);
+
+    await sendResponse('complete');
+
+    expect(listDelivered()).toMatchObject([{ payload: { warningKinds: ['alreadyGiven'] } }]);
+  });
+
   it('writes nothing before the user has seen the warning', async () => {
     const { listEvents } = await deliverOfflineWarning();
 

@@ -42,7 +42,8 @@ async function completeUnlessWarned(
   // A response can arrive twice, and the guard would report the first one as an earlier dose.
   if (hasUserCompleted(snapshot, payload, userId)) return null;
 
-  const warnings = await listDoseWarnings(context, payload);
+  // A background app has no socket, so even a recent sync can lack another member's dose.
+  const warnings = await listDoseWarnings(context, payload, { maxSyncAgeMs: 0 });
   const shownKinds = payload.kind === 'doseWarning' ? payload.warningKinds : [];
   if (warnings.some(({ kind }) => !shownKinds.includes(kind))) {
     return buildDoseWarningNotification(

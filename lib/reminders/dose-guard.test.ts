@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   buildReminderEvent,
   HOUSEHOLD_ID,
   OTHER_USER_ID,
   REMINDER_ID,
+  USER_ID,
 } from '@/dev/testing/factories';
 import { buildReminderRecords, createReminderContext } from '@/dev/testing/reminder-context';
 import { buildInstant, buildIsoTime, buildReminderState } from '@/dev/testing/reminder-state';
@@ -17,6 +20,7 @@ const MEDICATION = {
   category: 'medication',
   repeat: { kind: 'daily', timesOfDay: ['08:00', '20:00'] },
 };
+const OTHER_MEMBER_DOSE = { reminderEvents: [buildReminderEvent({ byUserId: OTHER_USER_ID })] };
 
 describe('findDoseConflict', () => {
   const eveningDueAt = buildInstant(9, '20:00');
@@ -43,6 +47,19 @@ describe('findDoseConflict', () => {
     );
   });
 
+  it('matches a dueAt of the previous schedule to the moved dose', () => {
+    const moved = {
+      category: 'medication',
+      startAt: buildIsoTime(9, '09:00'),
+      scheduleEffectiveAt: buildIsoTime(9, '07:00'),
+    };
+    const state = buildReminderState(moved, [buildReminderEvent({ dueAt: moved.startAt })]);
+
+    expect(findDoseConflict(state, buildInstant(9, '08:00'), buildInstant(9, '22:00'))?.kind).toBe(
+      'alreadyGiven',
+    );
+  });
+
   it('does not count a skip as a dose', () => {
     const state = buildReminderState(MEDICATION, [buildReminderEvent({ action: 'skipped' })]);
 
@@ -65,11 +82,47 @@ describe('listDoseWarnings', () => {
 
   it('syncs a stale household and reports the dose that another member recorded', async () => {
     const context = await createStaleContext({ isReachable: true });
-    context.server.addRecords(HOUSEHOLD_ID, {
-      reminderEvents: [buildReminderEvent({ byUserId: OTHER_USER_ID })],
-    });
+    context.server.addRecords(HOUSEHOLD_ID, OTHER_MEMBER_DOSE);
 
     expect(await listDoseWarnings(context, occurrence)).toMatchObject([{ kind: 'alreadyGiven' }]);
+  });
+
+  it('waits for a running sync that carries another member’s dose', async () => {
+    const context = await createReminderContext({ records: buildReminderRecords(MEDICATION) });
+    context.server.onRequest = async (request) => {
+      await setImmediate();
+      return context.server.handleRequest(request);
+    };
+    context.server.addRecords(HOUSEHOLD_ID, OTHER_MEMBER_DOSE);
+    void context.syncEngine.syncAll();
+
+    expect(await listDoseWarnings(context, occurrence)).toMatchObject([{ kind: 'alreadyGiven' }]);
+  });
+
+  it('syncs when the clock was set back since the last sync', async () => {
+    const context = await createReminderContext({ records: buildReminderRecords(MEDICATION) });
+    context.server.addRecords(HOUSEHOLD_ID, OTHER_MEMBER_DOSE);
+    jest.spyOn(context.clock, 'now').mockReturnValue(occurrence.dueAt);
+
+    expect(await listDoseWarnings(context, occurrence)).toMatchObject([{ kind: 'alreadyGiven' }]);
+  });
+
+  it('warns a sole member whose first download is incomplete', async () => {
+    const context = await createStaleContext({ isReachable: true, isSoleMember: true });
+    const { server, syncEngine } = context;
+    await syncEngine.eraseAccount();
+    server.onRequest = async (request) => {
+      if (request.query.since) return null;
+      const response = await server.handleRequest(request);
+      return {
+        ...response,
+        body: request.path.endsWith('/sync') ? { ...response.body, hasMore: true } : response.body,
+      };
+    };
+    await syncEngine.openAccount(USER_ID);
+    await syncEngine.syncAll();
+
+    expect(await listDoseWarnings(context, occurrence)).toMatchObject([{ kind: 'staleSync' }]);
   });
 
   it('warns when a stale shared household cannot sync', async () => {

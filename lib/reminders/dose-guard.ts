@@ -1,10 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/durations';
 import type { ReminderEvent } from '@/lib/api/types';
+import { findLastDose, listDoses } from '@/lib/reminders/doses';
 import type { OccurrenceKey, ReminderContext } from '@/lib/reminders/occurrence-actions';
 import { matchOccurrence } from '@/lib/reminders/open-occurrences';
 import { findPreviousOccurrence } from '@/lib/reminders/recurrence';
 import {
   findLastCompletion,
+  getActivity,
   loadReminderState,
   type ReminderState,
 } from '@/lib/reminders/reminder-state';
@@ -23,21 +25,35 @@ function getDosingIntervalMs(schedule: Schedule, dueAt: number): number {
   return Math.max(dueAt - (previousDueAt ?? dueAt), getShortestIntervalMs(schedule));
 }
 
-export function findDoseConflict(
+function findRecentDose(
   state: ReminderState,
   dueAt: number,
   now: number,
-): DoseWarning | null {
-  const sameDose = state.events.find(
-    (event) =>
-      event.action === 'completed' &&
-      matchOccurrence(state.schedule, Date.parse(event.dueAt)) === dueAt,
-  );
-  if (sameDose) return { kind: 'alreadyGiven', dose: sameDose };
-
-  const dose = findLastCompletion(state);
+): ReminderEvent | undefined {
   const minGapMs = getDosingIntervalMs(state.schedule, dueAt) / 2;
-  return dose && now - Date.parse(dose.at) < minGapMs ? { kind: 'recentDose', dose } : null;
+  // Active reminders for one medicine divide its interval, as a morning and an evening one do.
+  const otherCount = state.sameMedicineStates.filter(
+    (other) => getActivity(other) === 'active',
+  ).length;
+  const lastDose = findLastDose(state);
+  if (lastDose && now - Date.parse(lastDose.at) < minGapMs / (otherCount + 1)) return lastDose;
+
+  const completion = findLastCompletion(state);
+  return completion && now - Date.parse(completion.at) < minGapMs ? completion : undefined;
+}
+
+export function findDoseConflict(
+  state: ReminderState,
+  requestedDueAt: number,
+  now: number,
+): DoseWarning | null {
+  // A notification can predate a schedule change.
+  const dueAt = matchOccurrence(state.schedule, requestedDueAt);
+  const sameDose = listDoses(state).find((dose) => dose.dueAt === dueAt);
+  if (sameDose) return { kind: 'alreadyGiven', dose: sameDose.event };
+
+  const dose = findRecentDose(state, dueAt, now);
+  return dose ? { kind: 'recentDose', dose } : null;
 }
 
 function syncWithTimeout({ syncEngine, clock, household }: ReminderContext): Promise<boolean> {
@@ -50,17 +66,23 @@ function syncWithTimeout({ syncEngine, clock, household }: ReminderContext): Pro
   });
 }
 
-/** Syncs a stale household in which another member can record doses, and warns if that fails. */
-async function checkSyncFreshness(context: ReminderContext): Promise<DoseWarning | null> {
+/** Syncs a household whose cache can lack a dose, and warns if that fails. */
+async function checkSyncFreshness(
+  context: ReminderContext,
+  maxSyncAgeMs: number,
+): Promise<DoseWarning | null> {
   const { syncEngine, clock, household } = context;
-  const { isOffline, householdStatuses } = syncEngine.store.getState();
+  const { isOffline, isSyncing, householdStatuses } = syncEngine.store.getState();
   const lastSyncedAt = householdStatuses[household.id]?.lastSyncedAt ?? null;
-  const isFresh = !isOffline && clock.now() - (lastSyncedAt ?? -Infinity) <= SYNC_STALE_AFTER_MS;
+  // Negative after the device's clock was set back.
+  const syncAgeMs = clock.now() - (lastSyncedAt ?? -Infinity);
+  const isFresh = !isOffline && !isSyncing && syncAgeMs >= 0 && syncAgeMs < maxSyncAgeMs;
   if (isFresh) return null;
 
   const members = await syncEngine.listRecords(household.id, 'members');
   const isShared = members.filter((member) => member.role !== 'viewer').length > 1;
-  if (!isShared || (await syncWithTimeout(context))) return null;
+  const canLackDoses = isShared || lastSyncedAt === null;
+  if (!canLackDoses || (await syncWithTimeout(context))) return null;
   return { kind: 'staleSync', lastSyncedAt };
 }
 
@@ -68,12 +90,13 @@ async function checkSyncFreshness(context: ReminderContext): Promise<DoseWarning
 export async function listDoseWarnings(
   context: ReminderContext,
   { reminderId, dueAt }: OccurrenceKey,
+  { maxSyncAgeMs = SYNC_STALE_AFTER_MS }: { maxSyncAgeMs?: number } = {},
 ): Promise<DoseWarning[]> {
   const { syncEngine, clock, household } = context;
   const cachedState = await loadReminderState(syncEngine, household, reminderId);
   if (cachedState?.reminder.category !== 'medication') return [];
 
-  const syncWarning = await checkSyncFreshness(context);
+  const syncWarning = await checkSyncFreshness(context, maxSyncAgeMs);
   const state = (await loadReminderState(syncEngine, household, reminderId)) ?? cachedState;
   const warnings = [findDoseConflict(state, dueAt, clock.now()), syncWarning];
   return warnings.filter((warning) => warning !== null);

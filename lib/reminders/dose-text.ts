@@ -1,6 +1,7 @@
 import { formatTimeAgo } from '@/lib/format/duration';
 import { formatList } from '@/lib/format/text';
 import type { DoseWarning } from '@/lib/reminders/dose-guard';
+import { findLastDose } from '@/lib/reminders/doses';
 import {
   describeDayAndTime,
   formatRabbitNames,
@@ -8,7 +9,7 @@ import {
 } from '@/lib/reminders/due-text';
 import type { DuplicateDose } from '@/lib/reminders/duplicate-doses';
 import { describeAttribution } from '@/lib/reminders/event-text';
-import { findLastCompletion, type ReminderState } from '@/lib/reminders/reminder-state';
+import type { ReminderState } from '@/lib/reminders/reminder-state';
 
 export const DOSE_WARNING_TITLES: Record<DoseWarning['kind'], string> = {
   alreadyGiven: 'This dose is already recorded',
@@ -34,7 +35,7 @@ export function describeLastDose(
   state: ReminderState,
   context: ReminderTextContext,
 ): string | null {
-  const dose = state.reminder.category === 'medication' ? findLastCompletion(state) : undefined;
+  const dose = state.reminder.category === 'medication' ? findLastDose(state) : undefined;
   return dose ? `Last dose ${describeAttribution(dose, context)}` : null;
 }
 

@@ -1,6 +1,7 @@
 import { groupBy, maxBy } from 'es-toolkit';
 
 import type { HouseholdSummary, Rabbit, Reminder, ReminderEvent } from '@/lib/api/types';
+import { normalizeSearchText } from '@/lib/format/search';
 import {
   applyEvents,
   computeNextDueAt,
@@ -18,6 +19,8 @@ export interface ReminderState extends ScheduleState {
   rabbits: Rabbit[];
   /** Its events among `listScheduleEvents`, which is not its whole history. */
   events: LocalRecord<ReminderEvent>[];
+  /** The other reminders that give the same medicine to one of its rabbits. */
+  sameMedicineStates: Omit<ReminderState, 'sameMedicineStates'>[];
 }
 
 export interface ReminderRecords {
@@ -26,16 +29,32 @@ export interface ReminderRecords {
   events: readonly LocalRecord<ReminderEvent>[];
 }
 
+function isSameMedicine(first: Reminder, second: Reminder): boolean {
+  if (first.category !== 'medication' || second.category !== 'medication') return false;
+  if (!first.rabbitIds.some((id) => second.rabbitIds.includes(id))) return false;
+  const isSamePrescription =
+    first.medicationId !== null && first.medicationId === second.medicationId;
+  return (
+    isSamePrescription || normalizeSearchText(first.title) === normalizeSearchText(second.title)
+  );
+}
+
 export function buildReminderStates(records: ReminderRecords, timeZone: string): ReminderState[] {
   const eventsByReminderId = groupBy(records.events, (event) => event.reminderId);
   const activeRabbits = records.rabbits.filter((rabbit) => !rabbit.archived);
-  return records.reminders.map((reminder) => {
+  const states = records.reminders.map((reminder) => {
     const rabbits = activeRabbits.filter((rabbit) => reminder.rabbitIds.includes(rabbit.id));
     const events = eventsByReminderId[reminder.id] ?? [];
     const paused = reminder.paused || rabbits.length === 0;
     const schedule = parseSchedule({ ...reminder, paused }, timeZone);
     return { ...applyEvents(schedule, events), reminder, rabbits, events };
   });
+  return states.map((state) => ({
+    ...state,
+    sameMedicineStates: states.filter(
+      (other) => other !== state && isSameMedicine(state.reminder, other.reminder),
+    ),
+  }));
 }
 
 export async function loadReminderStates(
@@ -66,13 +85,13 @@ export function filterByRabbit(
   return states.filter((state) => state.reminder.rabbitIds.includes(rabbitId));
 }
 
-/** Returns the completion that was recorded last. For a medication, that is the last dose. */
+/** Returns the reminder's own completion that has the latest `at`. */
 export function findLastCompletion({ events }: ReminderState): ReminderEvent | undefined {
   const completions = events.filter((event) => event.action === 'completed');
   return maxBy(completions, (event) => Date.parse(event.at));
 }
 
-export function getActivity(state: ReminderState): 'active' | 'paused' | 'finished' {
+export function getActivity(state: ScheduleState): 'active' | 'paused' | 'finished' {
   if (state.schedule.isPaused) return 'paused';
   return computeNextDueAt(state) === null ? 'finished' : 'active';
 }
