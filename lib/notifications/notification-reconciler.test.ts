@@ -1,4 +1,10 @@
-import { buildReminderEvent, HOUSEHOLD_ID, OTHER_USER_ID, USER_ID } from '@/dev/testing/factories';
+import {
+  buildLog,
+  buildReminderEvent,
+  HOUSEHOLD_ID,
+  OTHER_USER_ID,
+  USER_ID,
+} from '@/dev/testing/factories';
 import { createNotificationApp } from '@/dev/testing/notification-app';
 import { buildInstant } from '@/dev/testing/reminder-state';
 import { createNotificationReconciler } from '@/lib/notifications/notification-reconciler';
@@ -133,4 +139,27 @@ describe('after sign-out', () => {
 
     expect(services.notificationReconciler.settings.getState().mutedCategories).toEqual([]);
   });
+});
+
+it('unmutes every category for another user who signs in without a sign-out', async () => {
+  const { fakes, services } = await createNotificationApp();
+  services.notificationReconciler.settings.setState({ mutedCategories: ['medication'] });
+  fakes.authorization.requestAuthorization = async () => ({ code: OTHER_USER_ID });
+
+  await services.session.signIn();
+  await services.notificationReconciler.reconcile();
+
+  expect(services.notificationReconciler.settings.getState().mutedCategories).toEqual([]);
+});
+
+it('announces an urgent log when the reminders cannot be scheduled', async () => {
+  const { fakes, syncInBackground, listDelivered } = await createNotificationApp();
+  const log = buildLog({ type: 'feeding', data: { appetite: 'none' }, authorId: OTHER_USER_ID });
+  jest
+    .spyOn(fakes.notifications, 'listScheduledNotifications')
+    .mockRejectedValue(new Error('Scheduler is unavailable'));
+
+  await syncInBackground({ logs: [log] });
+
+  expect(listDelivered()).toMatchObject([{ channel: 'urgent' }]);
 });

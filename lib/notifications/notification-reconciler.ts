@@ -4,6 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/lib/api/types';
 import { type AccountSnapshot, loadAccountSnapshot } from '@/lib/notifications/account-snapshot';
 import {
+  announceLateDoses,
+  clearDoseNotificationIds,
+} from '@/lib/notifications/announce-late-doses';
+import {
   announceUrgentLogs,
   clearUrgentLogHistory,
 } from '@/lib/notifications/announce-urgent-logs';
@@ -41,7 +45,14 @@ export interface NotificationReconciler {
 
 type ReconcilerServices = Pick<
   Services,
-  'clock' | 'locale' | 'notifications' | 'session' | 'storage' | 'syncEngine' | 'widget'
+  | 'clock'
+  | 'lifecycle'
+  | 'locale'
+  | 'notifications'
+  | 'session'
+  | 'storage'
+  | 'syncEngine'
+  | 'widget'
 >;
 
 export function createNotificationReconciler(services: ReconcilerServices): NotificationReconciler {
@@ -71,15 +82,30 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
     status.setState({ hasReminders: false });
     widgetUpdater.showSignedOut();
     await scheduler.applyPlan(EMPTY_PLAN);
-    await settings.setState(DEFAULT_MUTE_SETTINGS);
     await clearUrgentLogHistory(storage);
+    await clearDoseNotificationIds(storage);
+    await settings.setState({ ...DEFAULT_MUTE_SETTINGS, userId: null });
+  }
+
+  // After a session expires, another user can sign in without a sign-out in between.
+  async function switchUser(userId: string | null): Promise<void> {
+    const previousUserId = settings.getState().userId;
+    if (userId === null) return clearAccount();
+    if (userId === previousUserId) return;
+    if (previousUserId !== null) await clearAccount();
+    await settings.setState({ userId });
+  }
+
+  async function updateReminders(snapshot: AccountSnapshot): Promise<void> {
+    const plan = planNotifications(snapshot, settings.getState(), clock.now());
+    await scheduler.applyPlan(plan);
+    await announceLateDoses(services, plan);
   }
 
   async function updateNotifications(snapshot: AccountSnapshot): Promise<void> {
     // Nothing can be shown without the permission, and an urgent log must not count as announced.
     if (status.getState().access?.permission !== 'granted') return scheduler.applyPlan(EMPTY_PLAN);
-    await scheduler.applyPlan(planNotifications(snapshot, settings.getState(), clock.now()));
-    await announceUrgentLogs(services, snapshot);
+    await announceUrgentLogs(services, snapshot).finally(() => updateReminders(snapshot));
   }
 
   function updateWidget({ households }: AccountSnapshot): void {
@@ -100,9 +126,9 @@ export function createNotificationReconciler(services: ReconcilerServices): Noti
   async function reconcile(): Promise<void> {
     try {
       await Promise.all([session.restoreSession(), loadSettings(), refreshAccess()]);
+      await switchUser(session.store.getState().credentials?.userId ?? null);
       const { account } = syncEngine.store.getState();
-      if (!session.store.getState().credentials) await clearAccount();
-      else if (account) await applyAccount(account);
+      if (account) await applyAccount(account);
       status.setState({ error: null });
     } catch (error) {
       status.setState({ error });

@@ -12,6 +12,8 @@ export interface MuteSettings {
 /** Settings of this phone. */
 export interface NotificationSettings extends MuteSettings {
   hasRequestedPermission: boolean;
+  /** The user whom the mute settings, the notifications and the widget belong to. */
+  userId: string | null;
 }
 
 export type NotificationSettingsStore = Mutate<
@@ -29,7 +31,11 @@ export function createNotificationSettingsStore(
 ): NotificationSettingsStore {
   return createStore<NotificationSettings>()(
     persist(
-      (): NotificationSettings => ({ ...DEFAULT_MUTE_SETTINGS, hasRequestedPermission: false }),
+      (): NotificationSettings => ({
+        ...DEFAULT_MUTE_SETTINGS,
+        hasRequestedPermission: false,
+        userId: null,
+      }),
       {
         name: 'notification-settings',
         storage: createJSONStorage(() => storage),

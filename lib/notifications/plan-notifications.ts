@@ -3,18 +3,23 @@ import { hasUserCompleted } from '@/lib/notifications/household-snapshot';
 import type { NotificationPlan } from '@/lib/notifications/notification-scheduler';
 import type { MuteSettings } from '@/lib/notifications/notification-settings';
 import {
-  listUnansweredNotificationIds,
+  listUnansweredNotifications,
   planReminderNotifications,
 } from '@/lib/notifications/plan-reminders';
-import type { NotificationSummary } from '@/lib/notifications/types';
+import type { NotificationRequest, NotificationSummary } from '@/lib/notifications/types';
+
+export interface AccountPlan extends NotificationPlan {
+  /** The reminder notifications whose `triggerAt` has passed and whose occurrence is open. */
+  unansweredRequests: NotificationRequest[];
+}
 
 export function planNotifications(
   { account, households, urgentLogs }: AccountSnapshot,
   settings: MuteSettings,
   now: number,
-): NotificationPlan {
+): AccountPlan {
   const input = { snapshots: households, recipient: account, settings, now };
-  const unansweredIds = listUnansweredNotificationIds(input);
+  const unansweredRequests = listUnansweredNotifications(input);
 
   function isCurrent({ id, payload }: NotificationSummary): boolean {
     const snapshot = households.find(({ household }) => household.id === payload.householdId);
@@ -25,7 +30,7 @@ export function planNotifications(
 
     switch (payload.kind) {
       case 'reminder':
-        return unansweredIds.includes(id);
+        return unansweredRequests.some((request) => request.id === id);
       case 'doseWarning':
         return !hasUserCompleted(snapshot, payload, account.id);
       case 'urgentLog':
@@ -35,5 +40,5 @@ export function planNotifications(
     }
   }
 
-  return { requests: planReminderNotifications(input), isCurrent };
+  return { requests: planReminderNotifications(input), unansweredRequests, isCurrent };
 }

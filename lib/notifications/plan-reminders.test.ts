@@ -12,7 +12,7 @@ import {
 import { buildInstant, buildIsoTime, buildReminderState } from '@/dev/testing/reminder-state';
 import { DEFAULT_MUTE_SETTINGS } from '@/lib/notifications/notification-settings';
 import {
-  listUnansweredNotificationIds,
+  listUnansweredNotifications,
   planReminderNotifications,
 } from '@/lib/notifications/plan-reminders';
 
@@ -164,9 +164,10 @@ describe('the content of a reminder notification', () => {
   });
 });
 
-describe('listUnansweredNotificationIds', () => {
+describe('listUnansweredNotifications', () => {
   function listIds(state, now) {
-    return listUnansweredNotificationIds(buildInput([buildHouseholdSnapshot([state])], { now }));
+    const input = buildInput([buildHouseholdSnapshot([state])], { now });
+    return listUnansweredNotifications(input).map(({ id }) => id);
   }
 
   function buildId(dueAt, remindAt = dueAt) {

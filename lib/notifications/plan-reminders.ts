@@ -5,7 +5,6 @@ import type { HouseholdSnapshot } from '@/lib/notifications/household-snapshot';
 import { isReminderMuted, type MuteSettings } from '@/lib/notifications/notification-settings';
 import {
   buildReminderNotification,
-  getReminderNotificationId,
   type HouseholdOccurrence,
   type Recipient,
 } from '@/lib/notifications/reminder-notification';
@@ -90,8 +89,8 @@ function listAnnouncedOccurrences(state: ReminderState, now: number): OpenOccurr
 }
 
 /** Lists the notifications whose time has passed and that still await an answer. */
-export function listUnansweredNotificationIds(input: PlanInput): string[] {
+export function listUnansweredNotifications(input: PlanInput): NotificationRequest[] {
   return collectOccurrences(input, (state) => listAnnouncedOccurrences(state, input.now)).map(
-    getReminderNotificationId,
+    (occurrence) => buildReminderNotification(occurrence, input.recipient),
   );
 }

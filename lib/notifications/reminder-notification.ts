@@ -16,7 +16,7 @@ export interface HouseholdOccurrence extends OpenOccurrence {
 export type Recipient = Pick<Account, 'id' | 'households'>;
 
 /** A snooze changes the id, so that the notification which it answered is dismissed. */
-export function getReminderNotificationId({ state, dueAt, remindAt }: HouseholdOccurrence): string {
+function getReminderNotificationId({ state, dueAt, remindAt }: HouseholdOccurrence): string {
   return `reminder:${state.reminder.id}:${dueAt}:${remindAt}`;
 }
 

@@ -100,10 +100,14 @@ export function createSession(dependencies: SessionDependencies): Session {
     const { credentials } = store.getState();
     if (!credentials) return;
     await credentialService.deleteCredentials();
-    await syncEngine.eraseAccount().finally(() => store.setState({ credentials: null }));
-    // Signing out works offline. The deleted token then expires on the server.
-    void apiClient.deleteSession(credentials.token).catch(noop);
-    await media.eraseMedia(credentials.userId);
+    try {
+      await syncEngine.eraseAccount();
+    } finally {
+      store.setState({ credentials: null });
+      // Signing out works offline. The deleted token then expires on the server.
+      void apiClient.deleteSession(credentials.token).catch(noop);
+      await media.eraseMedia(credentials.userId);
+    }
   }
 
   syncEngine.store.subscribe(updateCurrentHousehold);
