@@ -18,6 +18,8 @@ import { describeBreedAndAge } from '@/lib/rabbits/describe-rabbit';
 import { getRabbitAccentColor } from '@/lib/rabbits/rabbit-appearance';
 import type { LocalRecord } from '@/lib/sync/types';
 
+const MAX_HEADING_SIZE_NAME_LENGTH = 10;
+
 export function RabbitCard({ rabbit }: { rabbit: LocalRecord<Rabbit> }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
@@ -31,7 +33,11 @@ export function RabbitCard({ rabbit }: { rabbit: LocalRecord<Rabbit> }): ReactEl
       <View style={styles.summary}>
         <RabbitAvatar rabbit={rabbit} size={72} />
         <View style={styles.identity}>
-          <Text variant="heading">{rabbit.name}</Text>
+          <Text
+            variant={rabbit.name.length > MAX_HEADING_SIZE_NAME_LENGTH ? 'sectionTitle' : 'heading'}
+          >
+            {rabbit.name}
+          </Text>
           {description !== '' && (
             <Text variant="caption" color="onSurfaceVariant">
               {description}

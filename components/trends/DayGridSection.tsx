@@ -118,6 +118,6 @@ function RowLabels({ rows }: { rows: readonly GridRow[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: SPACING.xs },
-  rowLabels: { minWidth: 58 },
+  rowLabels: { minWidth: 62 },
   rowLabel: { height: CELL_SIZE + CELL_GAP, justifyContent: 'center' },
 });

@@ -79,7 +79,7 @@ export function WeightChart({
         ))}
       </View>
       <View style={styles.plot}>
-        <GestureDetector gesture={gesture}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             collapsable={false}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

@@ -36,6 +36,7 @@ export function WeightTrend({ trends }: { trends: Trends }): ReactElement | null
   if (!selectedWeight) return null;
 
   const { at, day, grams, source } = selectedWeight;
+  const isLatestSelected = selectedIndex === weights.length - 1;
   const currentFlag = findCurrentWeightFlag(history.weights, textContext.today);
   const overallChange = describeOverallChange(weights, textContext);
 
@@ -52,7 +53,7 @@ export function WeightTrend({ trends }: { trends: Trends }): ReactElement | null
           </Text>
         </View>
         {currentFlag && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, !isLatestSelected && styles.invisible]}>
             <Badge
               tone="warning"
               icon={FLAG_CATEGORY_DETAILS[CATEGORY_BY_FLAG_KIND[currentFlag.kind]].icon}
@@ -86,4 +87,6 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
   },
   badge: { flexGrow: 1, flexBasis: 110, flexDirection: 'row', justifyContent: 'flex-end' },
+  // Retains the layout, so that the chart does not move during a drag.
+  invisible: { opacity: 0 },
 });

@@ -21,7 +21,7 @@ it.each([
     {
       label: 'Meloxicam',
       text: '0.5 ml · Daily',
-      detail: 'Prescribed Jan 8, 2027 · Last recorded dose Jan 9, 2027, 08:00',
+      detail: 'Prescribed Jan 8, 2027\nLast recorded dose Jan 9, 2027, 08:00',
     },
   ]);
 });

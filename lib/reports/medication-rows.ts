@@ -49,10 +49,10 @@ export function listMedicationRows(
     return {
       label: medication.name,
       text: describeDirections(medication, formatter) || 'No dose entered',
-      detail: joinDetails([
+      detail: compact([
         `Prescribed ${formatter.formatDate(medication.startDate)}`,
         describeLastRecordedDose(states, formatter),
-      ]),
+      ]).join('\n'),
     };
   });
   const reminderRows = reminderStates

@@ -4,6 +4,7 @@ export const REPORT_STYLESHEET = `
 @page { margin: 14mm; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
+  background: white;
   color: ${colors.onSurface};
   font: 12.5px/1.35 Nunito, ui-rounded, system-ui, sans-serif;
   overflow-wrap: anywhere;
