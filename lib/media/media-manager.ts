@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { importImages, recoverImages } from '@/lib/media/image-import';
@@ -6,7 +6,7 @@ import { ensureLocalFile } from '@/lib/media/local-files';
 import { eraseUserMedia } from '@/lib/media/media-cleanup';
 import { MEDIA_COLLECTIONS } from '@/lib/media/media-references';
 import { removeEntry, saveEntry } from '@/lib/media/media-storage';
-import { createMediaWorker, type MediaWorker } from '@/lib/media/media-worker';
+import { createMediaWorker, type MediaWorker, selectSyncInputs } from '@/lib/media/media-worker';
 import type { MediaContext, MediaDependencies, MediaManager, MediaState } from '@/lib/media/types';
 import { requeueFailedUpload } from '@/lib/media/upload-queue';
 
@@ -20,6 +20,8 @@ const INITIAL_STATE: MediaState = {
 interface UserScope {
   context: MediaContext;
   worker: MediaWorker;
+  /** The result of `selectSyncInputs` when `syncMedia` last started. */
+  syncInputs?: object;
   /** Resolves when the scope can no longer write to storage. */
   close(): Promise<void>;
 }
@@ -47,7 +49,7 @@ function openUserScope(
   return { context, worker, close };
 }
 
-/** Follows `syncEngine`: opens with its account, and syncs after each record change and each sync. */
+/** Follows `syncEngine`: opens with its account, and syncs when its records or its state change. */
 export function createMediaManager(dependencies: MediaDependencies): MediaManager {
   const { mediaFiles, syncEngine } = dependencies;
   const store = createStore<MediaState>(() => INITIAL_STATE);
@@ -64,15 +66,20 @@ export function createMediaManager(dependencies: MediaDependencies): MediaManage
   }
 
   async function syncMedia(): Promise<void> {
-    await scope?.worker.syncMedia();
+    if (!scope) return;
+    scope.syncInputs = selectSyncInputs(syncEngine.store.getState());
+    await scope.worker.syncMedia();
   }
 
-  syncEngine.store.subscribe(({ account, isSyncing }, previousState) => {
+  syncEngine.store.subscribe((state, previousState) => {
+    const { account } = state;
     if (account?.id !== scope?.context.userId) {
       previousScopeClosed = scope?.close();
       scope = account ? openUserScope(dependencies, account.id, store.setState) : undefined;
     }
-    if (previousState.isSyncing && !isSyncing) void syncMedia();
+    // A sync follows every save, and `syncMedia` reads every photo record and storage key.
+    const hasSyncEnded = previousState.isSyncing && !state.isSyncing;
+    if (hasSyncEnded && !isEqual(selectSyncInputs(state), scope?.syncInputs)) void syncMedia();
   });
   syncEngine.subscribeToChanges(({ collections }) => {
     if (intersection(collections, MEDIA_COLLECTIONS).length > 0) void syncMedia();

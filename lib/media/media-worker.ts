@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
 
 import { downloadOfflineFiles } from '@/lib/media/local-files';
 import { clearLostHouseholdImages, removeUnusedFiles } from '@/lib/media/media-cleanup';
@@ -39,6 +39,15 @@ function isCacheComplete(state: SyncState): boolean {
   );
 }
 
+/** Returns the parts of `state` that can change the outcome of `syncMedia`. */
+export function selectSyncInputs(state: SyncState): object {
+  return {
+    ...pick(state, ['isOffline', 'isSessionExpired', 'rejectedWrites']),
+    householdIds: listHouseholdIds(state),
+    isCacheComplete: isCacheComplete(state),
+  };
+}
+
 export function createMediaWorker(context: MediaContext): MediaWorker {
   const { signal, store, syncEngine } = context;
   let references: MediaReference[] = [];
@@ -59,7 +68,10 @@ export function createMediaWorker(context: MediaContext): MediaWorker {
     await requeueRestoredFiles(context, syncState.rejectedWrites);
     await updateAttachments(context, references);
     await clearLostHouseholdImages(context, householdIds);
-    if (isCacheComplete(syncState)) await removeUnusedFiles(context, references, householdIds);
+    // Listing the references can itself find an unreadable partition.
+    if (isCacheComplete(syncState) && isCacheComplete(syncEngine.store.getState())) {
+      await removeUnusedFiles(context, references, householdIds);
+    }
     return true;
   });
 
