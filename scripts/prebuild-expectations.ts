@@ -42,6 +42,10 @@ const ANDROID_EXPECTATIONS: FileExpectation[] = [
       '"android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"',
     ],
   },
+  {
+    path: `${ANDROID_MAIN}/res/values/strings.xml`,
+    includes: ['"ExpoLocalization_supportsRTL" translatable="false">false<'],
+  },
   { path: 'android/gradle.properties', includes: ['AsyncStorage_db_size_in_MB='] },
   {
     path: `${ANDROID_MAIN}/java/app/hayloft/RemindersWidgetProvider.kt`,
@@ -101,6 +105,6 @@ const IOS_EXPECTATIONS: FileExpectation[] = [
 export const FILE_EXPECTATIONS = [...ANDROID_EXPECTATIONS, ...IOS_EXPECTATIONS];
 
 export const EXPECTED_NATIVE_MODULES = {
-  android: ['ExpoWidgetsModule', 'ExactAlarmsModule'],
+  android: ['ExpoWidgetsModule', 'ExactAlarmsModule', 'HomeScreenModule'],
   apple: ['ExpoWidgetsModule'],
 };

@@ -10,8 +10,10 @@ export interface Shortcut {
 
 /** The menu that a long press on the app's icon opens. */
 export interface ShortcutService {
-  /** Rejects on Android while the app has no activity. */
   setShortcuts(shortcuts: readonly Shortcut[]): Promise<void>;
-  /** Also reports the shortcut that launched the app. Returns a function that removes `listener`. */
+  /**
+   * Also reports the shortcut that launched the app. Android's shortcuts arrive through
+   * `LifecycleService.subscribeToUrls` instead. Returns a function that removes `listener`.
+   */
   subscribeToUrls(listener: (url: string) => void): () => void;
 }

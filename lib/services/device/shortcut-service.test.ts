@@ -1,6 +1,7 @@
 import * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
+import { getHomeScreenModule } from '@/lib/services/device/home-screen-module';
 import { createDeviceShortcutService } from '@/lib/services/device/shortcut-service';
 
 jest.mock('expo-quick-actions', () => ({
@@ -8,8 +9,11 @@ jest.mock('expo-quick-actions', () => ({
   setItems: jest.fn(),
   addListener: jest.fn(),
 }));
+jest.mock('@/lib/services/device/home-screen-module', () => ({
+  getHomeScreenModule: jest.fn().mockReturnValue({ setShortcuts: jest.fn() }),
+}));
 
-it('sets each shortcut with its URL and the icon of the platform', async () => {
+it('publishes a quick action on iOS and a deep link on Android', async () => {
   const shortcut = {
     id: 'urgent',
     title: 'Urgent signs',
@@ -17,13 +21,14 @@ it('sets each shortcut with its URL and the icon of the platform', async () => {
     iosSymbol: 'cross.case',
     androidIcon: 'shortcut_urgent',
   };
-  const expectedIcon = Platform.select({ ios: 'symbol:cross.case', android: 'shortcut_urgent' });
+  const [nativeFunction, expectedItem] = Platform.select({
+    ios: [QuickActions.setItems, { ...QuickActions.initial, icon: 'symbol:cross.case' }],
+    android: [getHomeScreenModule().setShortcuts, shortcut],
+  });
 
   await createDeviceShortcutService().setShortcuts([shortcut]);
 
-  expect(QuickActions.setItems).toHaveBeenCalledWith([
-    { ...QuickActions.initial, icon: expectedIcon },
-  ]);
+  expect(nativeFunction).toHaveBeenCalledWith([expectedItem]);
 });
 
 it('reports the shortcut that launched the app to the first subscriber only', () => {

@@ -1,11 +1,11 @@
 import * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
+import { getHomeScreenModule } from '@/lib/services/device/home-screen-module';
 import type { Shortcut, ShortcutService } from '@/lib/services/shortcut-service';
 
-function toQuickAction({ id, title, url, iosSymbol, androidIcon }: Shortcut): QuickActions.Action {
-  const icon = Platform.OS === 'ios' ? `symbol:${iosSymbol}` : androidIcon;
-  return { id, title, icon, params: { url } };
+function toQuickAction({ id, title, url, iosSymbol }: Shortcut): QuickActions.Action {
+  return { id, title, icon: `symbol:${iosSymbol}`, params: { url } };
 }
 
 export function createDeviceShortcutService(): ShortcutService {
@@ -13,7 +13,12 @@ export function createDeviceShortcutService(): ShortcutService {
   let launchAction = QuickActions.initial;
 
   return {
-    setShortcuts: (shortcuts) => QuickActions.setItems(shortcuts.map(toQuickAction)),
+    // expo-quick-actions reads the launching shortcut once per process. Android often starts the
+    // process earlier, for a background task, so its shortcuts are deep links instead.
+    setShortcuts: (shortcuts) =>
+      Platform.OS === 'android'
+        ? getHomeScreenModule().setShortcuts(shortcuts)
+        : QuickActions.setItems(shortcuts.map(toQuickAction)),
 
     subscribeToUrls(listener) {
       function reportAction(action: QuickActions.Action | undefined): void {
