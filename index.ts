@@ -5,6 +5,7 @@ import { registerBackgroundTasks } from '@/lib/services/device/background-tasks'
 import { deviceCredentialService } from '@/lib/services/device/credential-service';
 import { createDeviceImagePickerService } from '@/lib/services/device/image-picker-service';
 import { createDeviceMediaFileService } from '@/lib/services/device/media-file-service';
+import { syncNativeColorScheme } from '@/lib/services/device/native-color-scheme';
 import { createDeviceNotificationService } from '@/lib/services/device/notification-service';
 import { createPortableAdapters } from '@/lib/services/device/portable-adapters';
 import { deviceSharingService } from '@/lib/services/device/sharing-service';
@@ -26,4 +27,5 @@ const services = createServices({
 
 // The operating system can start the app for a task alone, without mounting any component.
 registerBackgroundTasks(services);
+syncNativeColorScheme(services);
 registerApp(services);
