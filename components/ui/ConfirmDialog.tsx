@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +28,10 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { colors } = useAppTheme();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper nests two views, so a percentage would refer to the dialog's own height.
+  const maxHeight = windowHeight - insets.top - insets.bottom - keyboardHeight - 2 * SPACING.lg;
   const [typedText, setTypedText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isMatch = normalizeSearchText(typedText) === normalizeSearchText(confirmationText);
@@ -43,7 +48,7 @@ export function ConfirmDialog({
       onDismiss={() => onClose(false)}
       overlayAccessibilityLabel="Dismiss dialog"
       style={{ paddingBottom: keyboardHeight }}
-      contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      contentContainerStyle={[styles.dialog, { maxHeight, backgroundColor: colors.surface }]}
     >
       <ScrollView
         role="alertdialog"
@@ -85,7 +90,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: SPACING.lg, borderRadius: RADII.dialog },
+  dialog: { marginHorizontal: SPACING.lg, borderRadius: RADII.dialog },
   content: { gap: SPACING.md, padding: SPACING.xl },
   actions: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { fillField, pressButton } from '@/dev/testing/interactions';
@@ -38,6 +39,14 @@ describe('useConfirm', () => {
     await openDialog();
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
+  it('limits the dialog to an absolute height within the window', async () => {
+    await openDialog();
+
+    const { maxHeight } = StyleSheet.flatten(screen.getByTestId('modal-surface').props.style);
+
+    expect(maxHeight).toBeLessThan(Dimensions.get('window').height);
   });
 
   it('stays open while the typed confirmation differs', async () => {
