@@ -101,7 +101,7 @@ function ListRowContent({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   divided: { borderTopWidth: 1 },
   content: {
     flex: 1,
@@ -112,7 +112,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  contentBeforeActions: { paddingRight: SPACING.xs },
+  // The actions wrap to their own line when large text leaves the content less than this width.
+  contentBeforeActions: { flexBasis: 140, paddingRight: SPACING.xs },
   icon: { width: 32, alignItems: 'center' },
   text: { flex: 1 },
   actions: {

@@ -23,7 +23,7 @@ export function VitalRow({ name, value }: { name: VitalName; value: number }): R
         <View style={styles.value}>
           <Text variant="sectionTitle">{formatVital(name, value, units)}</Text>
           {deviation !== null && (
-            <Text variant="captionStrong" color="warning">
+            <Text variant="captionStrong" color="warning" align="right">
               {deviation}
             </Text>
           )}
@@ -33,4 +33,4 @@ export function VitalRow({ name, value }: { name: VitalName; value: number }): R
   );
 }
 
-const styles = StyleSheet.create({ value: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ value: { maxWidth: '50%', alignItems: 'flex-end' } });
