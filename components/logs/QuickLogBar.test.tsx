@@ -84,6 +84,27 @@ describe('rabbit selection', () => {
     expect(screen.getByText('Choose a rabbit.')).toBeOnTheScreen();
   });
 
+  it('saves an urgent sign for several rabbits after confirmation', async () => {
+    const app = await openSheet('feeding', { records });
+    await pressByRole('radio', 'None');
+
+    await pressButton('Save for 2 rabbits');
+    await pressButton('Yes, save');
+
+    expect(await listSavedLogs(app)).toHaveLength(2);
+  });
+
+  it('saves an urgent sign only for the rabbit chosen after declining', async () => {
+    const app = await openSheet('feeding', { records });
+    await pressByRole('radio', 'None');
+    await pressButton('Save for 2 rabbits');
+
+    await pressButton('Choose rabbits');
+    await pressByRole('checkbox', 'Pepper');
+
+    expect(await saveLogs(app)).toMatchObject([{ rabbitId: PEPPER.id }]);
+  });
+
   it('logs each rabbit once when a partly failed save is retried', async () => {
     const app = await openSheet('hay', { records });
     const { syncEngine } = app.services;

@@ -1,4 +1,4 @@
-import { isEqual, memoize, omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,17 +12,11 @@ import { LOG_TYPE_DETAILS } from '@/constants/log-types';
 import { SPACING } from '@/constants/spacing';
 import { useLogForm } from '@/hooks/logs/useLogForm';
 import { useLogHistory } from '@/hooks/logs/useLogHistory';
-import { useLogWriter } from '@/hooks/logs/useLogWriter';
+import { useSaveQuickLog } from '@/hooks/logs/useSaveQuickLog';
 import { useUnits } from '@/hooks/units/useUnits';
 import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/hooks/useServices';
 import type { LogEntry, LogType, Rabbit } from '@/lib/api/types';
-import { generateId } from '@/lib/ids';
-import {
-  convertValuesToLog,
-  createBlankLogValues,
-  type LogFormValues,
-} from '@/lib/logs/log-form-values';
+import { createBlankLogValues, type LogFormValues } from '@/lib/logs/log-form-values';
 import { findUsualMeal, selectDefaultRabbitIds } from '@/lib/logs/log-history';
 import { describeRabbitSelection } from '@/lib/rabbits/describe-rabbit';
 
@@ -49,19 +43,19 @@ function QuickLogForm({
   onClose,
 }: QuickLogSheetProps & { history: LogEntry[] }): ReactElement {
   const allRabbitIds = rabbits.map((rabbit) => rabbit.id);
+  const getDefaultRabbitIds = (logType: LogType): string[] =>
+    initialRabbitId ? [initialRabbitId] : selectDefaultRabbitIds(history, logType, allRabbitIds);
   const form = useLogForm({
     ...createBlankLogValues(initialType, useUnits()),
-    ...findUsualMeal(history, useNow()),
-    rabbitIds: initialRabbitId
-      ? [initialRabbitId]
-      : selectDefaultRabbitIds(history, initialType, allRabbitIds),
+    ...findUsualMeal(history, getDefaultRabbitIds('feeding'), useNow()),
+    rabbitIds: getDefaultRabbitIds(initialType),
   });
   const { control, setValue } = form;
   const type = useWatch({ control, name: 'type' });
   const hasInput = useHasInput(control);
   const { field: rabbitField, fieldState } = useController({ control, name: 'rabbitIds' });
   const [hasChosenRabbits, setHasChosenRabbits] = useState(initialRabbitId !== undefined);
-  const saveLogs = useSaveLogs();
+  const saveLogs = useSaveQuickLog();
   const TypeFields = LOG_FIELD_COMPONENTS[type];
 
   function selectType(newType: LogType): void {
@@ -77,6 +71,12 @@ function QuickLogForm({
     rabbitField.onChange(rabbitIds);
   }
 
+  async function submitLogs(values: LogFormValues): Promise<boolean> {
+    const isSaved = await saveLogs(values);
+    if (!isSaved) selectRabbits([]);
+    return isSaved;
+  }
+
   return (
     <FormSheet
       form={form}
@@ -87,7 +87,7 @@ function QuickLogForm({
           : 'Save'
       }
       hasUnsavedChanges={hasInput}
-      onSubmit={saveLogs}
+      onSubmit={submitLogs}
       onClose={onClose}
     >
       <View style={styles.typeBar}>
@@ -115,24 +115,6 @@ function useHasInput(control: Control<LogFormValues>): boolean {
     compute: (values: LogFormValues) =>
       !isEqual(omit(values, SELECTION_FIELD_NAMES), omit(defaultValues, SELECTION_FIELD_NAMES)),
   });
-}
-
-function useSaveLogs(): (values: LogFormValues) => Promise<void> {
-  const { clock } = useServices();
-  const { createLogs } = useLogWriter();
-  // A retry after a partial failure repeats the same ids, so no rabbit gets the log twice.
-  const [getLogId] = useState(() => memoize((_key: string) => generateId()));
-
-  return (values) => {
-    const fields = convertValuesToLog(values, clock.now());
-    return createLogs(
-      values.rabbitIds.map((rabbitId) => ({
-        ...fields,
-        rabbitId,
-        id: getLogId(JSON.stringify([rabbitId, values])),
-      })),
-    );
-  };
 }
 
 const styles = StyleSheet.create({

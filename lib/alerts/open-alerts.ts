@@ -1,4 +1,4 @@
-import type { AlertResolution, LogEntry, Rabbit } from '@/lib/api/types';
+import type { AlertResolution, LogContent, LogEntry, Rabbit } from '@/lib/api/types';
 import type { LocalRecord, RecordReader, TimeRange } from '@/lib/sync/types';
 
 /** All of one rabbit's urgent logs that are neither superseded nor resolved. */
@@ -9,7 +9,7 @@ export interface OpenAlert {
 }
 
 /** Symptom tags and severity have no normal value, so only a resolution closes their alerts. */
-function hasNormalValue(log: LogEntry): boolean {
+export function hasNormalValue(log: LogContent): boolean {
   return (
     (log.type === 'feeding' && log.data.appetite === 'all') ||
     (log.type === 'litter' && log.data.fecalOutput === 'normal')

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/constants/durations';
 import { URGENT_SYMPTOM_LABELS } from '@/constants/symptom-tags';
-import type { LogEntry } from '@/lib/api/types';
+import type { LogContent, LogEntry } from '@/lib/api/types';
 
 const MAX_BACKDATING_MS = DAY_MS;
 
@@ -8,7 +8,7 @@ export function isUrgentTag(tag: string): boolean {
   return URGENT_SYMPTOM_LABELS.has(tag);
 }
 
-export function hasUrgentSign(log: LogEntry): boolean {
+export function hasUrgentSign(log: LogContent): boolean {
   switch (log.type) {
     case 'feeding':
       return log.data.appetite === 'none';

@@ -24,6 +24,7 @@ export type VetRecord = Schemas['VetRecord'];
 export type Role = Member['role'];
 export type LogType = LogEntry['type'];
 export type LogEntryOf<Type extends LogType> = Extract<LogEntry, { type: Type }>;
+export type LogContent = { [Type in LogType]: Pick<LogEntryOf<Type>, 'type' | 'data'> }[LogType];
 export type Medication = VetRecord['medications'][number];
 export type MilestoneCategory = Milestone['category'];
 export type ReminderCategory = Reminder['category'];

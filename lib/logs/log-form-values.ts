@@ -2,7 +2,7 @@ import { pickBy } from 'es-toolkit';
 
 import { BEHAVIOR_TAGS } from '@/constants/log-types';
 import { SYMPTOM_LABELS } from '@/constants/symptom-tags';
-import type { LogEntry, LogEntryOf, LogType } from '@/lib/api/types';
+import type { LogContent, LogEntry, LogEntryOf, LogType } from '@/lib/api/types';
 import type { Appetite, FecalOutput } from '@/lib/logs/describe-log';
 import { mergeTags } from '@/lib/logs/tags';
 import { toIsoString } from '@/lib/time/calendar';
@@ -33,8 +33,6 @@ export interface LogFormValues {
   symptomText: string;
   severity: LogEntryOf<'health'>['data']['severity'] | null;
 }
-
-type LogContent = { [Type in LogType]: Pick<LogEntryOf<Type>, 'type' | 'data'> }[LogType];
 
 export function createBlankLogValues(type: LogType, settings: WeightSettings): LogFormValues {
   return {

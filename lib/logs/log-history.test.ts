@@ -1,4 +1,4 @@
-import { buildLog } from '@/dev/testing/factories';
+import { buildLog, RABBIT_ID } from '@/dev/testing/factories';
 import { findUsualMeal, listRecentMeals, selectDefaultRabbitIds } from '@/lib/logs/log-history';
 
 function buildFeeding(food: string, at = '2027-01-08T08:00:00Z') {
@@ -27,7 +27,14 @@ describe('findUsualMeal', () => {
     ['2027-01-09T07:30:00Z', 'Pellets'],
     ['2027-01-10T00:30:00Z', 'Romaine'],
   ])('at %s returns %s', (now, expectedFood) => {
-    expect(findUsualMeal(history, Date.parse(now))?.food).toBe(expectedFood);
+    expect(findUsualMeal(history, [RABBIT_ID], Date.parse(now))?.food).toBe(expectedFood);
+  });
+
+  it('omits a meal that one of the rabbits has not had', () => {
+    const sharedHistory = [...history, { ...buildFeeding('Pellets'), rabbitId: 'pepper' }];
+    const romaineTime = Date.parse('2027-01-09T23:00:00Z');
+
+    expect(findUsualMeal(sharedHistory, [RABBIT_ID, 'pepper'], romaineTime)?.food).toBe('Pellets');
   });
 });
 

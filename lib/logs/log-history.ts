@@ -1,4 +1,4 @@
-import { minBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, minBy, uniq, uniqBy } from 'es-toolkit';
 
 import { DAY_MS, WEEK_MS } from '@/constants/durations';
 import type { LogEntry, LogEntryOf, LogType } from '@/lib/api/types';
@@ -51,9 +51,17 @@ export function listRecentMeals(history: readonly LogEntry[]): Meal[] {
   );
 }
 
-/** Returns the meal that was logged nearest to the current time of day. */
-export function findUsualMeal(history: readonly LogEntry[], now: number): Meal | undefined {
-  const nearestLog = minBy(listMealLogs(history), (log) => {
+/** Of the meals that each of `rabbitIds` has had, returns the one logged nearest to this time of day. */
+export function findUsualMeal(
+  history: readonly LogEntry[],
+  rabbitIds: readonly string[],
+  now: number,
+): Meal | undefined {
+  const logsByMeal = groupBy(listMealLogs(history), (log) => describeMeal(log.data));
+  const sharedMealLogs = Object.values(logsByMeal)
+    .filter((logs) => rabbitIds.every((id) => logs.some((log) => log.rabbitId === id)))
+    .flat();
+  const nearestLog = minBy(sharedMealLogs, (log) => {
     const offsetMs = Math.abs(now - Date.parse(log.at)) % DAY_MS;
     return Math.min(offsetMs, DAY_MS - offsetMs);
   });
