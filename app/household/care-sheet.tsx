@@ -70,7 +70,7 @@ function CareSheet({ records }: { records: CareRecords }): ReactElement {
             icon="person-add"
             iconColor="primary"
             title="Invite your sitter"
-            subtitle="They can log meals and doses until a date you choose."
+            subtitle="Their access ends on a date you choose."
             onPress={() => navigation.navigate('InviteForm')}
           />
         </Section>

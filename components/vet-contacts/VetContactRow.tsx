@@ -20,7 +20,8 @@ export function VetContactRow({ contact }: { contact: LocalRecord<VetContact> })
   const callVet = useCallVet();
   const searchMap = useMapSearch();
   const { id, kind, name, phone, address, notes } = contact;
-  const details = compact([joinDetails([VET_KIND_LABELS[kind], phone]), address, notes]);
+  const nonBreakingPhone = phone.replaceAll(' ', '\u00A0');
+  const details = compact([joinDetails([VET_KIND_LABELS[kind], nonBreakingPhone]), address, notes]);
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import { compact, groupBy } from 'es-toolkit';
 
-import type { AlertResolution, LogEntry } from '@/lib/api/types';
 import { isUrgentTag } from '@/lib/alerts/urgent-signs';
+import type { AlertResolution, LogEntry } from '@/lib/api/types';
 import { describeAppetite, describeFecalOutput, describeTag } from '@/lib/logs/describe-log';
 
 export interface AttributionContext {
