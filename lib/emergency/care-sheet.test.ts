@@ -61,6 +61,12 @@ it('lists a prescription that has no reminder', () => {
   expect(listCloverRows([], { vetRecords })).toMatchObject([{ text: 'Meloxicam' }]);
 });
 
+it('tells the sitter to ask before giving an old prescription without an end date', () => {
+  const [row] = listCloverRows([], { vetRecords: [{ ...vetRecords[0], date: '2026-06-01' }] });
+
+  expect(row.detail).toContain('Ask the owner before giving it.');
+});
+
 it('states the start date of a medication that begins later', () => {
   const [row] = listCloverRows([{ category: 'medication', startAt: buildIsoTime(12, '18:00') }]);
 

@@ -15,14 +15,10 @@ import { computeNextDueAt } from '@/lib/reminders/open-occurrences';
 import { filterByRabbit, getActivity, type ReminderState } from '@/lib/reminders/reminder-state';
 import { describeRepeat } from '@/lib/reminders/repeat-text';
 import { getLocalDay, getShortestIntervalMs } from '@/lib/reminders/schedule';
-import { isReminderFor } from '@/lib/reports/medication-rows';
 import type { Report, ReportRow, ReportSection } from '@/lib/reports/types';
 import { toCalendarDate } from '@/lib/time/calendar';
-import {
-  type CurrentMedication,
-  listCurrentMedications,
-} from '@/lib/vet-records/current-medications';
 import { describeDirections } from '@/lib/vet-records/describe-record';
+import { listOpenPrescriptions, type Prescription } from '@/lib/vet-records/prescriptions';
 
 /** A course whose last dose went unanswered is still active after its end date. */
 function isOngoing(state: ReminderState, now: number): boolean {
@@ -51,7 +47,7 @@ function describeNextDate(
 
 function buildReminderRow(
   state: ReminderState,
-  medications: CurrentMedication[],
+  prescriptions: Prescription[],
   context: TimeTextContext,
 ): ReportRow {
   const { category, title, notes } = state.reminder;
@@ -59,8 +55,8 @@ function buildReminderRow(
     describeRepeat(state.schedule, context.formatter),
     describeNextDate(state, context),
   ]);
-  const directions = medications
-    .filter((medication) => isReminderFor(state, medication))
+  const directions = prescriptions
+    .filter(({ reminderStates }) => reminderStates.includes(state))
     .map(({ dose, frequency }) => joinDetails([dose, frequency]))
     .filter((text) => text !== '' && text !== notes)
     .map((text) => `Prescribed: ${text}`);
@@ -71,6 +67,21 @@ function buildReminderRow(
   };
 }
 
+function buildUnscheduledRow(
+  prescription: Prescription,
+  { formatter }: TimeTextContext,
+): ReportRow {
+  return {
+    label: REMINDER_CATEGORIES.medication.label,
+    text: prescription.name,
+    detail: compact([
+      describeDirections(prescription, formatter),
+      `Prescribed ${formatter.formatDate(prescription.startDate)}. No active reminder.`,
+      prescription.status === 'unconfirmed' && 'It may have ended. Ask the owner before giving it.',
+    ]).join('\n'),
+  };
+}
+
 /** Lists each medication once, so that a reader cannot mistake two rows for two doses. */
 function listRoutineRows(
   rabbitId: string,
@@ -78,31 +89,24 @@ function listRoutineRows(
   context: TimeTextContext,
 ): ReportRow[] {
   const { formatter, now } = context;
-  const medications = listCurrentMedications(
-    records.vetRecords.filter((record) => record.rabbitId === rabbitId),
-    toCalendarDate(now, formatter.timeZone),
-  );
+  const vetRecords = records.vetRecords.filter((record) => record.rabbitId === rabbitId);
+  const reminderStates = filterByRabbit(records.reminderStates, rabbitId);
+  const today = toCalendarDate(now, formatter.timeZone);
+  const prescriptions = listOpenPrescriptions({ vetRecords, reminderStates }, today);
   const states = sortBy(
-    filterByRabbit(records.reminderStates, rabbitId).filter((state) => isOngoing(state, now)),
+    reminderStates.filter((state) => isOngoing(state, now)),
     [
       (state) => state.reminder.category !== 'medication',
       getPeriodMs,
       (state) => state.schedule.timesMs[0],
     ],
   );
-  const unscheduledRows = medications
-    .filter((medication) => !states.some((state) => isReminderFor(state, medication)))
-    .map((medication) => ({
-      label: REMINDER_CATEGORIES.medication.label,
-      text: medication.name,
-      detail: compact([
-        describeDirections(medication, formatter),
-        `Prescribed ${formatter.formatDate(medication.startDate)}. No active reminder.`,
-      ]).join('\n'),
-    }));
+  const unscheduledRows = prescriptions
+    .filter((prescription) => !prescription.reminderStates.some((state) => isOngoing(state, now)))
+    .map((prescription) => buildUnscheduledRow(prescription, context));
   return [
     ...unscheduledRows,
-    ...states.map((state) => buildReminderRow(state, medications, context)),
+    ...states.map((state) => buildReminderRow(state, prescriptions, context)),
   ];
 }
 

@@ -15,7 +15,7 @@ import { filterLogsByType } from '@/lib/logs/log-history';
 import { describeRabbit } from '@/lib/rabbits/describe-rabbit';
 import type { ReminderTextContext } from '@/lib/reminders/due-text';
 import { filterByRabbit, type HouseholdScope } from '@/lib/reminders/reminder-state';
-import { listMedicationRows } from '@/lib/reports/medication-rows';
+import { buildMedicationSections } from '@/lib/reports/medication-sections';
 import type { Report, ReportRow } from '@/lib/reports/types';
 import type { RecordReader } from '@/lib/sync/types';
 import { toCalendarDate } from '@/lib/time/calendar';
@@ -149,12 +149,7 @@ export function buildEmergencyCard(records: EmergencyRecords, context: CardConte
         rows: listSignRows(records.openUrgentLogs, context),
       },
       { title: 'Last logged', color: 'feeding', rows: latestRows },
-      {
-        title: 'Current medication',
-        color: 'behavior',
-        rows: listMedicationRows({ vetRecords, reminderStates }, context),
-        emptyText: 'None recorded',
-      },
+      ...buildMedicationSections({ vetRecords, reminderStates }, context),
       {
         title: 'Diagnoses',
         color: 'water',

@@ -11,7 +11,7 @@ import {
   loadReminderStates,
 } from '@/lib/reminders/reminder-state';
 import { fromEpochDay } from '@/lib/reminders/wall-clock';
-import { listMedicationRows } from '@/lib/reports/medication-rows';
+import { buildMedicationSections } from '@/lib/reports/medication-sections';
 import { listSymptomRows } from '@/lib/reports/symptom-rows';
 import type { Report, ReportRow, ReportSection } from '@/lib/reports/types';
 import type { RecordReader } from '@/lib/sync/types';
@@ -151,7 +151,6 @@ export async function loadVetSummary(
   const reminderStates = filterByRabbit(await loadReminderStates(reader, household), rabbitId);
   const { rabbit, vetRecords } = trends.history;
   const symptomRows = listSymptomRows(trends.logs, context);
-  const medicationRows = listMedicationRows({ vetRecords, reminderStates }, context);
   const subtitleLines = [describePatient(rabbit, context), describePeriod(trends, context)];
 
   return {
@@ -160,7 +159,7 @@ export async function loadVetSummary(
     sections: [
       buildFlagSection(trends, context),
       { title: 'Symptoms', color: 'error', rows: symptomRows, emptyText: 'None logged' },
-      { title: 'Medication', color: 'behavior', rows: medicationRows, emptyText: 'None recorded' },
+      ...buildMedicationSections({ vetRecords, reminderStates }, context),
       buildWeightSection(trends, context),
       buildFoodSection(trends, context),
       buildHistorySection(trends, context),
