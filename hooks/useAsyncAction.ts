@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useToast } from '@/hooks/ui/useToast';
-import { describeError } from '@/lib/api/describe-error';
+import { useErrorToast } from '@/hooks/ui/useToast';
 
 interface AsyncAction<Input> {
   runAction: (input: Input) => void;
@@ -12,10 +11,10 @@ interface AsyncAction<Input> {
 export function useAsyncAction<Input = void>(
   action: (input: Input) => Promise<unknown>,
 ): AsyncAction<Input> {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (input: Input) => action(input),
-    onError: (error) => showToast({ message: describeError(error), isError: true }),
+    onError: showError,
   });
   return { runAction: mutate, isRunning: isPending };
 }

@@ -94,3 +94,28 @@ describe('VetRecordScreen', () => {
     ]);
   });
 });
+
+describe('a record whose medication has a reminder', () => {
+  async function renderRecordWithReminder() {
+    await renderRecord({ medications: [buildMedication()] });
+    await pressButton('Set reminders for Meloxicam');
+    await pressButton('Save');
+    await screen.findByText('Reminder set');
+  }
+
+  it('opens the reminder', async () => {
+    await renderRecordWithReminder();
+
+    await pressButton('Reminder set for Meloxicam');
+
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('says before deletion that the reminder stays on', async () => {
+    await renderRecordWithReminder();
+
+    await pressButton('Delete vet record');
+
+    expect(await screen.findByText(/Reminders stay on for Meloxicam/)).toBeOnTheScreen();
+  });
+});

@@ -13,12 +13,13 @@ import { useRabbit } from '@/hooks/rabbits/useRabbits';
 import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecords } from '@/hooks/useRecords';
-import { buildScreenTitle } from '@/lib/vet-records/describe-record';
+import { buildScreenTitle, describeDeletion } from '@/lib/vet-records/describe-record';
 
 export function VetRecordScreen({ navigation, route }: ScreenProps<'VetRecord'>): ReactElement {
   const query = useRecords('vetRecords');
   const record = query.data?.find(({ id }) => id === route.params.vetRecordId);
   const title = buildScreenTitle(useRabbit(record?.rabbitId));
+  const { data: reminders = [] } = useRecords('reminders');
   const { canModify } = usePermissions();
   const confirmDelete = useConfirmedDelete('vetRecords', 'vet record');
   if (!record) return <MissingRecordScreen title={title} query={query} />;
@@ -34,7 +35,8 @@ export function VetRecordScreen({ navigation, route }: ScreenProps<'VetRecord'>)
     />
   );
   const deleteRecord = async (): Promise<void> => {
-    if (await confirmDelete(record)) navigation.goBack();
+    const message = describeDeletion(record, reminders);
+    if (await confirmDelete(record, { message })) navigation.goBack();
   };
 
   return (

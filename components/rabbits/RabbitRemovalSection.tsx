@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useSetArchived } from '@/hooks/rabbits/useSetArchived';
-import { useConfirm } from '@/hooks/ui/useConfirm';
-import { useToast } from '@/hooks/ui/useToast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import type { Rabbit } from '@/lib/api/types';
 
 interface RabbitRemovalSectionProps {
@@ -20,29 +18,22 @@ export function RabbitRemovalSection({
   onArchivedChange,
   onDeleted,
 }: RabbitRemovalSectionProps): ReactElement {
-  const { deleteRecord } = useRecordWriter();
   const setArchived = useSetArchived();
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const confirmDelete = useConfirmedDelete('rabbits', rabbit.name);
 
   const { runAction: toggleArchived } = useAsyncAction(async () => {
     await setArchived(rabbit, !rabbit.archived);
     onArchivedChange();
   });
 
-  const { runAction: deleteRabbit } = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  async function deleteRabbit(): Promise<void> {
+    const isDeleted = await confirmDelete(rabbit, {
       title: `Delete ${rabbit.name}?`,
       message: `This removes ${rabbit.name}’s logs, reminders, vet records, photos and milestones for everyone. It can’t be undone.`,
-      confirmLabel: 'Delete',
       confirmationText: rabbit.name,
-      isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteRecord('rabbits', rabbit);
-    showToast({ message: `${rabbit.name} deleted` });
-    onDeleted();
-  });
+    if (isDeleted) onDeleted();
+  }
 
   return (
     <Section color="error">

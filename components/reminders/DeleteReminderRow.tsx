@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useConfirm } from '@/hooks/ui/useConfirm';
-import { useErrorToast, useToast } from '@/hooks/ui/useToast';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import type { Reminder } from '@/lib/api/types';
 
 interface DeleteReminderRowProps {
@@ -12,23 +10,15 @@ interface DeleteReminderRowProps {
 }
 
 export function DeleteReminderRow({ reminder, onDeleted }: DeleteReminderRowProps): ReactElement {
-  const { deleteRecord } = useRecordWriter();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const confirmDelete = useConfirmedDelete('reminders', reminder.title);
 
   async function deleteReminder(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isDeleted = await confirmDelete(reminder, {
       title: `Delete ${reminder.title}?`,
       message:
         'This removes the reminder and its history for everyone. To keep the history, pause it instead.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteRecord('reminders', reminder);
-    showToast({ message: `${reminder.title} deleted` });
-    onDeleted();
+    if (isDeleted) onDeleted();
   }
 
   return (
@@ -37,7 +27,7 @@ export function DeleteReminderRow({ reminder, onDeleted }: DeleteReminderRowProp
       iconColor="error"
       title="Delete reminder"
       titleColor="error"
-      onPress={() => deleteReminder().catch(showError)}
+      onPress={deleteReminder}
     />
   );
 }

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_TARGET } from '@/constants/spacing';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useNow } from '@/hooks/useNow';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -16,7 +20,10 @@ interface ReminderOfferButtonProps {
   buildOffer: (context: OfferContext) => ReminderOffer;
 }
 
-/** Opens a prefilled reminder form, or shows that the reminder already exists. */
+const CREATED_BADGE = { label: 'Reminder set', tone: 'primary', icon: 'checkmark' } as const;
+const PAUSED_BADGE = { label: 'Reminder paused', tone: 'warning', icon: 'pause' } as const;
+
+/** Opens a prefilled reminder form, or the reminder that already exists. */
 export function ReminderOfferButton({
   label,
   subject,
@@ -42,8 +49,22 @@ export function ReminderOfferButton({
       />
     );
   }
-  if (offer.status === 'created')
-    return <Badge label="Reminder set" tone="primary" icon="checkmark" />;
+  const { id: reminderId, paused } = offer.reminder;
+  if (offer.status === 'created') {
+    const badge = paused ? PAUSED_BADGE : CREATED_BADGE;
+    return (
+      <Touchable
+        aria-label={`${badge.label} for ${subject}`}
+        onPress={() => navigation.navigate('ReminderHistory', { reminderId })}
+        style={styles.link}
+      >
+        <View>
+          <Badge {...badge} />
+        </View>
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
+    );
+  }
   if (!canModify('reminders', offer.reminder))
     return <Badge label="Reminder differs" tone="warning" icon="warning" />;
   return (
@@ -52,7 +73,11 @@ export function ReminderOfferButton({
       icon="warning"
       label="Check reminder"
       aria-label={`Check reminder for ${subject}, which differs from this record`}
-      onPress={() => navigation.navigate('ReminderForm', { reminderId: offer.reminder.id })}
+      onPress={() => navigation.navigate('ReminderForm', { reminderId })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+});
