@@ -7,7 +7,13 @@ import {
   RABBIT_ID,
   REMINDER_ID,
 } from '@/dev/testing/factories';
-import { chooseOption, fillField, pressButton, pressByRole } from '@/dev/testing/interactions';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  pressByRole,
+  selectPickerValue,
+} from '@/dev/testing/interactions';
 import { buildReminderRecords } from '@/dev/testing/reminder-context';
 import { buildIsoTime } from '@/dev/testing/reminder-state';
 import { renderScreen } from '@/dev/testing/render-screen';
@@ -42,13 +48,12 @@ async function listSavedReminders({ services }) {
 }
 
 describe('Reminder form', () => {
-  it('creates a twice-daily reminder with an assignee for the only rabbit', async () => {
+  it('creates a twice-daily reminder for the only rabbit', async () => {
     const app = await renderNewForm();
 
     await fillField('Title', ' Eye drops ');
     await chooseOption('Medication');
     await pressButton('Add another time');
-    await chooseOption('Sam');
     await pressButton('Save');
 
     expect(await listSavedReminders(app)).toMatchObject([
@@ -58,9 +63,35 @@ describe('Reminder form', () => {
         rabbitIds: [RABBIT_ID],
         startAt: buildIsoTime(9, '10:00'),
         repeat: { kind: 'daily', timesOfDay: ['10:00', '22:00'] },
-        assigneeId: OTHER_USER_ID,
       },
     ]);
+  });
+
+  it('assigns a reminder to a member', async () => {
+    const app = await renderNewForm(COURSE);
+
+    await selectPickerValue('Assigned to', OTHER_USER_ID);
+    await pressButton('Save');
+
+    expect(await listSavedReminders(app)).toMatchObject([{ assigneeId: OTHER_USER_ID }]);
+  });
+
+  it('offers the Medication category for a title that names a medicine', async () => {
+    await renderNewForm();
+    await fillField('Title', 'Metacam with breakfast');
+    await chooseOption('Meal');
+
+    await pressButton('Change to Medication');
+
+    expect(screen.getByRole('radio', { name: 'Medication' })).toBeChecked();
+  });
+
+  it('warns when a medication is moved to another category', async () => {
+    await renderNewForm({ ...COURSE, title: 'Emeprid' });
+
+    await chooseOption('Other');
+
+    expect(screen.getByText('Is this a medicine?')).toBeOnTheScreen();
   });
 
   it('asks for a category', async () => {

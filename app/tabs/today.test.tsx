@@ -38,6 +38,12 @@ describe('Today', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  it('shows the notes of a due meal', async () => {
+    await renderScreen('Today', { records: buildReminderRecords({ notes: '2 tbsp of pellets' }) });
+
+    expect(await screen.findByText('2 tbsp of pellets')).toBeOnTheScreen();
+  });
+
   it('lists a shared reminder under the names of all its rabbits', async () => {
     const rabbits = [buildRabbit(), buildRabbit({ id: 'pepper', name: 'Pepper' })];
     const reminders = [buildReminder({ rabbitIds: [RABBIT_ID, 'pepper'] })];

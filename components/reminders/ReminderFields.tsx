@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 
+import { CategoryField } from '@/components/reminders/CategoryField';
 import { FormRabbitChips } from '@/components/reminders/FormRabbitChips';
 import { ScheduleFields } from '@/components/reminders/ScheduleFields';
 import { SchedulePreview } from '@/components/reminders/SchedulePreview';
-import { FormChipGroup, FormTextField } from '@/components/ui/FormFields';
+import { FormSelectField, FormTextField } from '@/components/ui/FormFields';
 import { Section } from '@/components/ui/Section';
-import { REMINDER_CATEGORIES, REMINDER_CATEGORY_IDS } from '@/constants/reminder-categories';
 import { useRecords } from '@/hooks/useRecords';
 import { canCreateRecord } from '@/lib/permissions/permissions';
 import type { ReminderFormValues } from '@/lib/reminders/reminder-form';
@@ -17,12 +17,8 @@ interface ReminderFieldsProps {
   reminderId: string | undefined;
 }
 
-const CATEGORY_OPTIONS = REMINDER_CATEGORY_IDS.map((value) => ({
-  value,
-  ...REMINDER_CATEGORIES[value],
-}));
-
 export function ReminderFields({ control, reminderId }: ReminderFieldsProps): ReactElement {
+  const isMedication = useWatch({ control, name: 'category' }) === 'medication';
   const members = useRecords('members').data ?? [];
   const assigneeOptions = members
     .filter((member) => canCreateRecord(member.role, 'reminderEvents'))
@@ -37,18 +33,13 @@ export function ReminderFields({ control, reminderId }: ReminderFieldsProps): Re
           label="Title"
           placeholder="What needs doing?"
         />
-        <FormChipGroup
-          control={control}
-          name="category"
-          label="Category"
-          options={CATEGORY_OPTIONS}
-        />
+        <CategoryField />
         <FormRabbitChips />
       </Section>
       <ScheduleFields control={control} />
       <SchedulePreview control={control} reminderId={reminderId} />
       <Section isPadded title="Details" icon="document-text" color="household">
-        <FormChipGroup
+        <FormSelectField
           control={control}
           name="assigneeId"
           label="Assigned to"
@@ -58,7 +49,7 @@ export function ReminderFields({ control, reminderId }: ReminderFieldsProps): Re
           control={control}
           name="notes"
           label="Notes"
-          placeholder="Optional"
+          placeholder={isMedication ? 'The dose, exactly as the vet wrote it' : 'Optional'}
           multiline
         />
       </Section>

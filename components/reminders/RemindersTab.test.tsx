@@ -40,6 +40,14 @@ describe('RemindersTab', () => {
     expect(await screen.findByRole('checkbox', { name: 'Clover' })).toBeChecked();
   });
 
+  it('offers no new reminder for an archived rabbit', async () => {
+    await renderTab({ ...buildReminderRecords(), rabbits: [buildRabbit({ archived: true })] });
+
+    await screen.findByLabelText('Paused');
+
+    expect(screen.queryAllByRole('button', { name: /Add reminder|Set up a routine/ })).toEqual([]);
+  });
+
   it('gives a viewer no add control', async () => {
     await renderTab(buildReminderRecords(), 'viewer');
 

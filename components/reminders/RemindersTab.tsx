@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { NoRemindersState } from '@/components/reminders/NoRemindersState';
 import { ReminderLinks } from '@/components/reminders/ReminderLinks';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -27,27 +28,30 @@ export function RemindersTab({ rabbit }: { rabbit: Rabbit }): ReactElement {
   const query = useReminderStates();
   return (
     <QueryState query={query}>
-      {(states) => (
-        <RabbitReminders rabbitId={rabbit.id} states={filterByRabbit(states, rabbit.id)} />
-      )}
+      {(states) => <RabbitReminders rabbit={rabbit} states={filterByRabbit(states, rabbit.id)} />}
     </QueryState>
   );
 }
 
 interface RabbitRemindersProps {
-  rabbitId: string;
+  rabbit: Rabbit;
   states: ReminderState[];
 }
 
-function RabbitReminders({ rabbitId, states }: RabbitRemindersProps): ReactElement {
+function RabbitReminders({ rabbit, states }: RabbitRemindersProps): ReactElement {
+  const { id: rabbitId, name, archived } = rabbit;
   const { navigate } = useNavigation();
   const { syncEngine } = useServices();
-  const canAdd = usePermissions().canCreate('reminders');
+  const canAdd = usePermissions().canCreate('reminders') && !archived;
   const textContext = useReminderTextContext();
   if (states.length === 0) {
     return (
       <ScreenScrollView>
-        <NoRemindersState rabbitId={rabbitId} />
+        {archived ? (
+          <EmptyState illustration="reminders" message={`${name} has no reminders.`} />
+        ) : (
+          <NoRemindersState rabbitId={rabbitId} />
+        )}
       </ScreenScrollView>
     );
   }
@@ -68,7 +72,7 @@ function RabbitReminders({ rabbitId, states }: RabbitRemindersProps): ReactEleme
             )
           );
         })}
-        <ReminderLinks rabbitId={rabbitId} />
+        {!archived && <ReminderLinks rabbitId={rabbitId} />}
       </ScreenScrollView>
       {canAdd && (
         <FloatingButton

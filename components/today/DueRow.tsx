@@ -51,19 +51,16 @@ function DueDetails({ item, textContext }: DueRowProps): ReactElement {
     reminder.assigneeId && textContext.getMemberName(reminder.assigneeId),
     isPending && 'Pending',
   ]);
+  const lastDoseText = describeLastDose(state, textContext);
 
   return (
     <>
       <DueCaption status={status}>{statusText}</DueCaption>
-      {reminder.category === 'medication' && (
-        <>
-          <DueCaption numberOfLines={2}>
-            {joinDetails([describeCourseProgress(state, dueAt), reminder.notes])}
-          </DueCaption>
-          {!followsOpenOccurrence(item, textContext.now) && (
-            <DueCaption>{describeLastDose(state, textContext)}</DueCaption>
-          )}
-        </>
+      <DueCaption numberOfLines={2}>
+        {joinDetails([describeCourseProgress(state, dueAt), reminder.notes])}
+      </DueCaption>
+      {lastDoseText !== null && !followsOpenOccurrence(item, textContext.now) && (
+        <DueCaption>{lastDoseText}</DueCaption>
       )}
     </>
   );

@@ -1,9 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-
 import { listOptions } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/SelectField';
-import { pressButton } from '@/dev/testing/interactions';
+import { selectPickerValue } from '@/dev/testing/interactions';
 import { renderComponent } from '@/dev/testing/render-component';
 
 describe('SelectField', () => {
@@ -17,9 +14,8 @@ describe('SelectField', () => {
         onChange={onChange}
       />,
     );
-    if (Platform.OS === 'ios') await pressButton('Repeat: Daily');
 
-    await fireEventAsync(screen.getByLabelText('Repeat'), 'valueChange', 'weekly', 1);
+    await selectPickerValue('Repeat', 'weekly');
 
     expect(onChange.mock.calls).toEqual([['weekly']]);
   });

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 type Name = string | RegExp;
 
@@ -16,4 +17,10 @@ export function chooseOption(name: Name) {
 
 export async function fillField(label: Name, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Selects `value` in a `SelectField`. On iOS, its wheel is opened first. */
+export async function selectPickerValue(label: string, value: string) {
+  if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}: `));
+  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value, 1);
 }
