@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { USER_ID } from '@/dev/testing/factories';
+import { HOUSEHOLD_ID, USER_ID } from '@/dev/testing/factories';
 import { chooseOption, fillField, pressButton } from '@/dev/testing/interactions';
 import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 
@@ -24,4 +24,14 @@ it('switches between existing households', async () => {
   await chooseOption(/Warren/);
 
   expect(await screen.findByLabelText('Warren, switch household')).toBeOnTheScreen();
+});
+
+it('explains an invite to the household that is already open', async () => {
+  const { apiClient } = (await renderScreen('AddHousehold')).services;
+  const { code } = await apiClient.createInvite(HOUSEHOLD_ID, { role: 'viewer' });
+
+  await fillField('Invite code', code);
+  await pressButton('Join household');
+
+  expect(await screen.findByText(/You’re already in Burrow/)).toBeOnTheScreen();
 });

@@ -81,6 +81,19 @@ describe('account deletion', () => {
     expect(server.state.users.has(USER_ID)).toBe(false);
   });
 
+  it('sends queued uploads before deleting the account', async () => {
+    const { services } = await renderScreen('Household', { role: 'caregiver' });
+    const syncMedia = jest.spyOn(services.media, 'syncMedia');
+    const requestDeletion = jest.spyOn(services.apiClient, 'deleteAccount');
+
+    await deleteAccount();
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    expect(syncMedia.mock.invocationCallOrder[0]).toBeLessThan(
+      requestDeletion.mock.invocationCallOrder[0],
+    );
+  });
+
   it('asks the last owner of a shared household to name another owner', async () => {
     await renderScreen('Household');
 

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { InlineForm } from '@/components/household/InlineForm';
 import { FormTextField } from '@/components/ui/FormFields';
 import { Section } from '@/components/ui/Section';
 import { useOpenHousehold } from '@/hooks/household/useOpenHousehold';
+import { HouseholdContext } from '@/hooks/useHousehold';
 import { useServices } from '@/hooks/useServices';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { HouseholdSummary } from '@/lib/api/types';
@@ -12,6 +13,7 @@ import { parseInviteCode } from '@/lib/household/invite-code';
 
 export function JoinHouseholdSection({ initialCode = '' }: { initialCode?: string }): ReactElement {
   const { apiClient } = useServices();
+  const currentHousehold = use(HouseholdContext);
   const openHousehold = useOpenHousehold();
   const form = useForm({ values: { code: initialCode } });
 
@@ -28,6 +30,12 @@ export function JoinHouseholdSection({ initialCode = '' }: { initialCode?: strin
     const household = await redeemInvite(code);
     if (!household) {
       form.setError('code', { message: 'Invite code not valid' });
+      return false;
+    }
+    if (household.id === currentHousehold?.id) {
+      form.setError('code', {
+        message: `You’re already in ${household.name}. The code still works for someone else.`,
+      });
       return false;
     }
     await openHousehold(household.id);

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { hasErrorCode } from '@/lib/api/api-error';
 
 export function useDeleteAccount(): () => void {
-  const { apiClient, session, syncEngine } = useServices();
+  const { apiClient, media, session, syncEngine } = useServices();
   const confirm = useConfirm();
 
   async function explainLastOwnerError(error: unknown): Promise<void> {
@@ -27,8 +27,9 @@ export function useDeleteAccount(): () => void {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Queued logs belong to the households that remain.
+    // Queued writes and uploads belong to the households that remain.
     await syncEngine.syncAll();
+    await media.syncMedia();
     await apiClient.deleteAccount().then(session.signOut, explainLastOwnerError);
   }).runAction;
 }
