@@ -1,7 +1,7 @@
 // An edit must neither reopen a resolved dose nor drop an open one; docs/reminders.md has the rules.
 // server/hayloft/reminders implements them too. Both pass fixtures/schedule-changes.json.
 
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, isSubset, omit } from 'es-toolkit';
 
 import {
   applyEvents,
@@ -72,7 +72,11 @@ function computeOpenBound(change: TimingChange, now: number): number {
     bounds.push(getLocalDayStart(updated, updated.start.day));
   }
   if (firstOpen !== null) {
-    bounds.push(firstOpen, ...splitDay(change, getLocalDay(previous, firstOpen)).open);
+    const day = getLocalDay(previous, firstOpen);
+    const previousOpen = listInstantsOn(previous, day).filter((dueAt) => dueAt >= firstOpen);
+    // If every open dose keeps its time, an earlier time is an added dose and not a moved one.
+    const hasMovedDose = !isSubset(listInstantsOn(updated, day), previousOpen);
+    bounds.push(firstOpen, ...(hasMovedDose ? splitDay(change, day).open : []));
   }
   return Math.min(...bounds);
 }

@@ -37,9 +37,7 @@ def compute_effective_at(
     """Return `effective_at` for `updated`: that of `previous` if no occurrence is affected."""
     baseline = replace(previous, end_date=updated.end_date)
     if _is_restarted(previous, updated, now):
-        baseline = replace(
-            baseline, effective_at=_compute_restart(baseline, events, now)
-        )
+        baseline = replace(baseline, effective_at=_compute_restart(baseline, events, now))
     if _get_timing(previous) == _get_timing(updated):
         return baseline.effective_at
 
@@ -66,24 +64,15 @@ def _get_timing(schedule: Schedule) -> tuple[object, ...]:
 
 
 def _is_restarted(previous: Schedule, updated: Schedule, now: datetime) -> bool:
-    has_ended = (
-        previous.end_date is not None
-        and previous.end_date < previous.get_local_date(now)
-    )
-    is_extended = has_ended and (
-        updated.end_date or date.max
-    ) >= previous.get_local_date(now)
+    has_ended = previous.end_date is not None and previous.end_date < previous.get_local_date(now)
+    is_extended = has_ended and (updated.end_date or date.max) >= previous.get_local_date(now)
     return is_extended or (previous.paused and not updated.paused)
 
 
-def _compute_restart(
-    schedule: Schedule, events: Sequence[Event], now: datetime
-) -> datetime | None:
+def _compute_restart(schedule: Schedule, events: Sequence[Event], now: datetime) -> datetime | None:
     """Restart from today if several occurrences have passed; a single one stays due."""
     start_of_today = schedule.get_instant(schedule.get_local_date(now), time.min)
-    passed = [
-        due for due in islice(iterate_unresolved(schedule, events), 2) if due <= now
-    ]
+    passed = [due for due in islice(iterate_unresolved(schedule, events), 2) if due <= now]
     has_backlog = len(passed) > 1 and passed[0] < start_of_today
     return start_of_today if has_backlog else schedule.effective_at
 
@@ -97,8 +86,12 @@ def _compute_open_bound(
         bounds.append(updated.get_instant(updated.start_date, time.min))
     if first_open is not None:
         local_date = previous.get_local_date(first_open)
-        _, still_open = _split_day(previous, updated, local_date, first_open)
-        bounds += [first_open, *still_open]
+        previous_open = {due for due in previous.list_instants_on(local_date) if due >= first_open}
+        bounds.append(first_open)
+        # If every open dose keeps its time, an earlier time is an added dose and not a moved one.
+        if not previous_open.issubset(updated.list_instants_on(local_date)):
+            _, still_open = _split_day(previous, updated, local_date, first_open)
+            bounds += still_open
     return min(bounds).astimezone(UTC)
 
 
@@ -109,9 +102,7 @@ def _compute_resolved_bound(
     resolved_at: datetime,
 ) -> datetime:
     """Return the earliest `effective_at` that reopens no resolved dose."""
-    closed, _ = _split_day(
-        previous, updated, previous.get_local_date(resolved_at), first_open
-    )
+    closed, _ = _split_day(previous, updated, previous.get_local_date(resolved_at), first_open)
     interval = min(_get_shortest_interval(previous), _get_shortest_interval(updated))
     same_dose_until = resolved_at + interval / SAME_DOSE_INTERVAL_DIVISOR
     return max([same_dose_until, *(due + MILLISECOND for due in closed)])
@@ -134,10 +125,7 @@ def _split_day(
 
 def _get_shortest_interval(schedule: Schedule) -> timedelta:
     """Return the shortest wall-clock time between two consecutive occurrences."""
-    times = [
-        datetime.combine(schedule.start_date, value, UTC)
-        for value in schedule.wall_times
-    ]
+    times = [datetime.combine(schedule.start_date, value, UTC) for value in schedule.wall_times]
     next_period = times[0] + _get_min_period_days(schedule) * DAY
     return min(later - earlier for earlier, later in pairwise([*times, next_period]))
 
@@ -147,7 +135,5 @@ def _get_min_period_days(schedule: Schedule) -> int:
         return schedule.n or 1
     if schedule.kind == "weekly":
         weekdays = sorted(set(schedule.weekdays)) or [schedule.start_date.isoweekday()]
-        return min(
-            later - earlier for earlier, later in pairwise([*weekdays, weekdays[0] + 7])
-        )
+        return min(later - earlier for earlier, later in pairwise([*weekdays, weekdays[0] + 7]))
     return MIN_PERIOD_DAYS[schedule.kind]
