@@ -94,6 +94,12 @@ describe('Reminder form', () => {
     expect(screen.getByText('Is this a medicine?')).toBeOnTheScreen();
   });
 
+  it('says that a medication without a repeat is one dose', async () => {
+    await renderNewForm({ ...COURSE, repeat: { kind: 'none' } });
+
+    expect(await screen.findByText(/This is one dose only/)).toBeOnTheScreen();
+  });
+
   it('asks for a category', async () => {
     await renderNewForm();
 

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildReminderEvent, OTHER_USER_ID, REMINDER_ID } from '@/dev/testing/factories';
+import {
+  buildReminderEvent,
+  buildVetRecord,
+  OTHER_USER_ID,
+  REMINDER_ID,
+} from '@/dev/testing/factories';
 import { pressButton } from '@/dev/testing/interactions';
 import { buildReminderRecords } from '@/dev/testing/reminder-context';
 import { buildIsoTime, buildSnoozeEvent } from '@/dev/testing/reminder-state';
@@ -91,4 +96,16 @@ describe('history of one reminder', () => {
       expect(screen.queryAllByRole('button', { name })).toEqual([]);
     },
   );
+});
+
+it('opens the vet record that a reminder was created from', async () => {
+  const record = buildVetRecord({ reason: 'Drooling' });
+  await renderScreen('ReminderHistory', {
+    params: { reminderId: REMINDER_ID },
+    records: { ...buildReminderRecords({ vetRecordId: record.id }), vetRecords: [record] },
+  });
+
+  await pressButton(/^Vet record/);
+
+  expect(await screen.findByText('Drooling')).toBeOnTheScreen();
 });

@@ -21,6 +21,12 @@ describe('Today', () => {
     expect(await screen.findByText('No rabbits yet. Add your first rabbit.')).toBeOnTheScreen();
   });
 
+  it('does not ask for a first rabbit when the only one is archived', async () => {
+    await renderScreen('Today', { records: { rabbits: [buildRabbit({ archived: true })] } });
+
+    expect(await screen.findByText(/^Every rabbit here is archived/)).toBeOnTheScreen();
+  });
+
   it('shows the add-reminder hint when there is no reminder', async () => {
     await renderScreen('Today', { records: { rabbits: [buildRabbit()] } });
 

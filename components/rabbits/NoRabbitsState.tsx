@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useRabbits } from '@/hooks/rabbits/useRabbits';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
 import { useIsHouseholdDownloaded, useSyncStatus } from '@/hooks/useSyncStatus';
@@ -12,6 +14,7 @@ export function NoRabbitsState(): ReactElement {
   const navigation = useNavigation();
   const { syncEngine } = useServices();
   const { canCreate } = usePermissions();
+  const { archivedRabbits } = useRabbits();
   const isDownloaded = useIsHouseholdDownloaded();
   const isOffline = useSyncStatus((state) => state.isOffline);
 
@@ -25,23 +28,19 @@ export function NoRabbitsState(): ReactElement {
     );
   }
   if (!isDownloaded) return <LoadingState />;
-  if (!canCreate('rabbits')) {
-    return (
-      <EmptyState
-        illustration="rabbits"
-        message="No rabbits yet. An owner can add the first one."
-      />
-    );
-  }
+
+  const canAdd = canCreate('rabbits');
+  const nextStep = canAdd ? 'Add your first rabbit.' : 'An owner can add the first one.';
+  const message =
+    archivedRabbits.length > 0
+      ? 'Every rabbit here is archived. Their history is kept.'
+      : `No rabbits yet. ${nextStep}`;
+  const addAction: ButtonAction = {
+    label: 'Add rabbit',
+    icon: 'add',
+    onPress: () => navigation.navigate('RabbitForm'),
+  };
   return (
-    <EmptyState
-      illustration="rabbits"
-      message="No rabbits yet. Add your first rabbit."
-      action={{
-        label: 'Add rabbit',
-        icon: 'add',
-        onPress: () => navigation.navigate('RabbitForm'),
-      }}
-    />
+    <EmptyState illustration="rabbits" message={message} action={canAdd ? addAction : undefined} />
   );
 }

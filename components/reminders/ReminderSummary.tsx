@@ -7,6 +7,7 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { PendingMarker } from '@/components/ui/PendingMarker';
 import { Section } from '@/components/ui/Section';
+import { VetRecordLink } from '@/components/vet-records/VetRecordLink';
 import { REMINDER_CATEGORIES } from '@/constants/reminder-categories';
 import { useReminderTextContext } from '@/hooks/reminders/useReminderTextContext';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -59,6 +60,7 @@ export function ReminderSummary({ state }: { state: ReminderState }): ReactEleme
         {reminder.isPending && <PendingMarker />}
       </Section>
       {item && <NextDueSection item={item} textContext={textContext} />}
+      <VetRecordLink vetRecordId={reminder.vetRecordId} />
     </>
   );
 }

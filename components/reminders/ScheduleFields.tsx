@@ -30,6 +30,18 @@ const REPEAT_OPTIONS = listOptions<Repeat['kind']>({
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SHORTEST_MONTH_LENGTH = 28;
 
+function getRepeatHint({
+  kind,
+  startDate,
+  category,
+}: Pick<ReminderFormValues, 'kind' | 'startDate' | 'category'>): string | undefined {
+  if (kind === 'none' && category === 'medication') {
+    return 'This is one dose only. For a course, choose how often it repeats.';
+  }
+  const isClamped = kind === 'monthly' && new Date(startDate).getUTCDate() > SHORTEST_MONTH_LENGTH;
+  return isClamped ? 'In a shorter month, it’s due on the last day.' : undefined;
+}
+
 export function ScheduleFields({
   control,
 }: {
@@ -37,9 +49,10 @@ export function ScheduleFields({
 }): ReactElement {
   const formatter = useFormatter();
   const isInOtherTimeZone = useDeviceLocale().timeZone !== formatter.timeZone;
-  const [kind, times, startDate] = useWatch({ control, name: ['kind', 'times', 'startDate'] });
-  const isClampedMonthly =
-    kind === 'monthly' && new Date(startDate).getUTCDate() > SHORTEST_MONTH_LENGTH;
+  const [kind, times, startDate, category] = useWatch({
+    control,
+    name: ['kind', 'times', 'startDate', 'category'],
+  });
   const weekdayOptions = ISO_WEEKDAYS.map((weekday) => ({
     value: weekday,
     label: formatWeekday(weekday, 'shortWeekday', formatter),
@@ -63,7 +76,7 @@ export function ScheduleFields({
         name="kind"
         label="Repeat"
         options={REPEAT_OPTIONS}
-        hint={isClampedMonthly ? 'In a shorter month, it’s due on the last day.' : undefined}
+        hint={getRepeatHint({ kind, startDate, category })}
       />
       {kind === 'everyNDays' && (
         <FormTextField

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
 
+import type { Medication } from '@/lib/api/types';
 import { addDays, type CalendarDate } from '@/lib/time/calendar';
 import { normalizeNumericText } from '@/lib/units/decimal';
 
@@ -104,4 +105,13 @@ export function parsePeriodDays(text: string, preposition: 'for' | 'in'): number
 export function computeCourseEndDate(text: string, startDate: CalendarDate): CalendarDate | null {
   const dayCount = parsePeriodDays(text, 'for');
   return dayCount ? addDays(startDate, dayCount - 1) : null;
+}
+
+/** Returns `until`, or else the end of a period that `frequency` states for the whole course. */
+export function findMedicationEndDate(
+  { until, frequency }: Medication,
+  visitDate: CalendarDate,
+): CalendarDate | null {
+  // The period of a changing frequency, as in "for 7 days, then once daily", is not its end.
+  return until ?? (parseFrequency(frequency) && computeCourseEndDate(frequency, visitDate));
 }

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '@/lib/format/search';
 import type { ReminderState } from '@/lib/reminders/reminder-state';
 import { toEpochDay } from '@/lib/reminders/wall-clock';
 import { type CalendarDate, countDaysBetween } from '@/lib/time/calendar';
-import { computeCourseEndDate, parseFrequency } from '@/lib/vet-records/frequency';
+import { findMedicationEndDate } from '@/lib/vet-records/frequency';
 
 export interface Prescription extends Medication {
   /** The date of the visit that prescribed the medication. */
@@ -36,12 +36,11 @@ function isReminderFor({ reminder }: ReminderState, { id, name }: Medication): b
 }
 
 function getStatus(
-  { until, frequency, startDate, reminderStates }: Omit<Prescription, 'status'>,
+  prescription: Omit<Prescription, 'status'>,
   today: CalendarDate,
 ): Prescription['status'] {
-  // The period of a changing frequency, as in "for 7 days, then once daily", is not its end.
-  const endDate =
-    until ?? (parseFrequency(frequency) && computeCourseEndDate(frequency, startDate));
+  const { startDate, reminderStates } = prescription;
+  const endDate = findMedicationEndDate(prescription, startDate);
   if (endDate) return endDate < today ? 'ended' : 'current';
 
   const schedules = reminderStates

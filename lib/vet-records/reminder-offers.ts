@@ -11,7 +11,7 @@ import {
   toCalendarDate,
   toIsoString,
 } from '@/lib/time/calendar';
-import { computeCourseEndDate, parseFrequency } from '@/lib/vet-records/frequency';
+import { findMedicationEndDate, parseFrequency } from '@/lib/vet-records/frequency';
 
 const HOURS_PER_DAY = 24;
 const CHECKUP_TIME = '09:00';
@@ -104,8 +104,8 @@ export function buildCourseOffer(
   medication: Medication,
   context: OfferContext,
 ): ReminderOffer {
-  const { dose, frequency, until } = medication;
-  const endDate = until ?? computeCourseEndDate(frequency, record.date);
+  const { dose, frequency } = medication;
+  const endDate = findMedicationEndDate(medication, record.date);
   const reminder = findCourseReminder(record, medication, context.reminders);
   if (reminder) {
     return { status: matchesMedication(reminder, medication) ? 'created' : 'outdated', reminder };
