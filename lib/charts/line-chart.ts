@@ -49,6 +49,13 @@ export interface ChartLayout {
 }
 
 const MIN_WIDTH_PER_MARKER = 9;
+// A line through so few points can be too short to see without its markers.
+const MAX_ALWAYS_MARKED_COUNT = 5;
+
+function hasRoomForMarkers(points: readonly Point[]): boolean {
+  const lineWidth = (points.at(-1)?.x ?? 0) - (points[0]?.x ?? 0);
+  return points.length <= Math.max(MAX_ALWAYS_MARKED_COUNT, lineWidth / MIN_WIDTH_PER_MARKER);
+}
 
 function scaleY(y: number, { top, bottom }: Bounds): number {
   return bottom - y * (bottom - top);
@@ -75,7 +82,7 @@ export function computeChartLayout(chart: LineChart, bounds: Bounds): ChartLayou
   return {
     bounds,
     markers,
-    showsMarkers: markers.length * MIN_WIDTH_PER_MARKER <= right - left,
+    showsMarkers: hasRoomForMarkers(markers),
     gridLines,
     gridPath: gridLines.map(({ y }) => `M${left} ${y.toFixed(1)}H${right}`).join(''),
     areaPath: `${linePath}V${bottom}H${markers[0]?.x ?? left}Z`,

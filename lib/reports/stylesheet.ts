@@ -25,7 +25,7 @@ h1 { font-size: 23px; font-weight: 800; line-height: 1.25; }
 h2 { font-size: 15px; font-weight: 700; }
 section { margin-top: 12px; padding-left: 14px; border-left: 4px solid; }
 ul { margin-top: 3px; color: ${colors.onSurface}; list-style: none; }
-ul.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
+ul.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; break-inside: avoid; }
 li { display: flex; gap: 12px; padding: 3px 0; border-top: 1px solid ${colors.divider}; break-inside: avoid; }
 p { white-space: pre-line; }
 .label { flex: 0 0 132px; }
