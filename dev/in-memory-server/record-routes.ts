@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/constants/durations';
 import type { HouseholdState } from '@/dev/in-memory-server/household-state';
 import type { ServerResponse } from '@/dev/in-memory-server/http';
+import { resolveChanges } from '@/dev/in-memory-server/merge-lists';
 import { deleteWithChildren, resolveReferences } from '@/dev/in-memory-server/references';
 import { applyScheduleChange, deriveReminderFields } from '@/dev/in-memory-server/reminders';
 import {
@@ -24,13 +25,17 @@ import { toIsoString } from '@/lib/time/calendar';
 
 const LATE_WRITE_GRACE_MS = 2 * DAY_MS;
 
-/** Also admits an expired member's logs and events that were created before the expiry. */
-function requireCreator(context: RouteContext, collection: WritableCollection): Membership {
+/** Also admits an expired member's write of a log or event if `queuedAt` precedes the expiry. */
+function requireWriter(
+  context: RouteContext,
+  collection: WritableCollection,
+  queuedAt: unknown,
+): Membership {
   const membership = findMembership(context);
   const isAdmitted =
     membership &&
     (collection === 'logs' || collection === 'reminderEvents') &&
-    hasAccess(membership.member, capTimestamp(context.body.createdAt, context.now)) &&
+    hasAccess(membership.member, capTimestamp(queuedAt, context.now)) &&
     hasAccess(membership.member, toIsoString(Date.parse(context.now) - LATE_WRITE_GRACE_MS));
   return isAdmitted ? membership : requireMember(context);
 }
@@ -48,7 +53,7 @@ function saveAndDerive(
 
 function createRecord(context: RouteContext, collection: WritableCollection): ServerResponse {
   const { body, now } = context;
-  const { household, member } = requireCreator(context, collection);
+  const { household, member } = requireWriter(context, collection, body.createdAt);
   requirePermission(canCreateRecord(member.role, collection));
   household.refuseDeletedRecord(collection, String(body.id));
   const storedRecord = household.findRecord(collection, String(body.id));
@@ -57,7 +62,7 @@ function createRecord(context: RouteContext, collection: WritableCollection): Se
   const fields = {
     ...body,
     createdAt: capTimestamp(body.createdAt, now),
-    updatedAt: capTimestamp(body.updatedAt, now),
+    updatedAt: capTimestamp(body.updatedAt ?? body.createdAt, now),
   };
   const record = buildCreatedRecord(collection, fields, {
     householdId: household.id,
@@ -72,14 +77,14 @@ function updateRecord(context: RouteContext, collection: WritableCollection): Se
     now,
     parameters: [, recordId = ''],
   } = context;
-  const { household, member } = requireMember(context);
+  const { household, member } = requireWriter(context, collection, body.updatedAt);
   requirePermission(canCreateRecord(member.role, collection));
   const storedRecord = household.requireRecord(collection, recordId);
   requirePermission(canModifyRecord(member, collection, storedRecord));
   const updatedAt = capTimestamp(body.updatedAt, now);
   if (isSuperseded(updatedAt, storedRecord)) return { status: 200, body: storedRecord };
 
-  let record = { ...storedRecord, ...body, updatedAt };
+  let record = { ...storedRecord, ...resolveChanges(storedRecord, body), updatedAt };
   if (collection === 'reminders' && !('scheduleEffectiveAt' in body)) {
     record = applyScheduleChange(household, [storedRecord, record] as [Reminder, Reminder], now);
   }

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, pickBy } from 'es-toolkit';
 
 import type { RecordOf, WritableCollection } from '@/lib/api/collections';
 import {
@@ -48,6 +48,10 @@ export async function enqueueCreate<Name extends WritableCollection>(
   return { ...record, isPending: true };
 }
 
+function pickPreviousLists(record: Fields, changes: Fields): Fields {
+  return pickBy(record, (value, field) => Array.isArray(value) && field in changes);
+}
+
 export async function enqueueUpdate<Name extends WritableCollection>(
   replica: Replica,
   target: WriteTarget<Name>,
@@ -68,7 +72,10 @@ export async function enqueueUpdate<Name extends WritableCollection>(
     updatedAt: computeUpdatedAt(replica, [record, ...pendingVersions]),
   };
   const updatedRecord = { ...record, ...body, isPending: true };
-  await replica.queue.enqueueWrite(buildRecordWrite('update', target, updatedRecord, body));
+  await replica.queue.enqueueWrite({
+    ...buildRecordWrite('update', target, updatedRecord, body),
+    ...(target.collection === 'vetRecords' && { previousLists: pickPreviousLists(record, body) }),
+  });
   return updatedRecord;
 }
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import { buildErrorResponse } from '@/dev/in-memory-server/http';
-import { buildLog, HOUSEHOLD_ID } from '@/dev/testing/factories';
+import { buildLog, buildVetRecord, HOUSEHOLD_ID } from '@/dev/testing/factories';
 import { createOfflineHarness, createSyncHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
 
 async function arrangeRejectedLog(response = buildErrorResponse(403, 'forbidden')) {
@@ -107,6 +107,24 @@ describe('conflicts', () => {
     const harness = await arrangeConcurrentEdits({ notes: 'Local', data: { level: 'low' } });
 
     expect(harness.getState().rejectedWrites).toEqual([]);
+  });
+
+  it('retains the attachments that two members added to one vet record', async () => {
+    const record = buildVetRecord();
+    const harness = await createOfflineHarness({ vetRecords: [record] });
+    await harness.otherClient.updateRecord(HOUSEHOLD_ID, 'vetRecords', record.id, {
+      attachmentKeys: ['remote'],
+    });
+    harness.clock.advanceBy(MINUTE_MS);
+    await harness.engine.updateRecord(HOUSEHOLD_ID, 'vetRecords', record, {
+      attachmentKeys: ['local'],
+    });
+
+    await harness.reconnect();
+
+    expect(await harness.engine.listRecords(HOUSEHOLD_ID, 'vetRecords')).toMatchObject([
+      { attachmentKeys: ['local', 'remote'] },
+    ]);
   });
 
   it('lets a remote delete beat a local edit', async () => {

@@ -57,10 +57,10 @@ async function sendCreateOrUpdate(
   apiClient: ApiClient,
   write: RecordWrite,
 ): Promise<Rejection | null> {
-  const { kind, householdId, collection, record, body } = write;
+  const { kind, householdId, collection, record, body, previousLists } = write;
   const winner = await (kind === 'create'
     ? apiClient.createRecord(householdId, collection, body)
-    : apiClient.updateRecord(householdId, collection, record.id, body));
+    : apiClient.updateRecord(householdId, collection, record.id, { ...body, previousLists }));
   await storeResponse(replica, householdId, { changes: { [collection]: [winner] }, deletions: [] });
   return kind === 'update' ? detectConflict(winner, body) : null;
 }

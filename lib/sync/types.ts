@@ -26,6 +26,8 @@ export type RecordWrite = {
     record: RecordOf<Name>;
     /** The request body: all fields of a create, the changed ones of an update, none of a delete. */
     body: Record<string, unknown>;
+    /** The values that a vet record's changed lists had before the update, for the server's merge. */
+    previousLists?: Record<string, unknown>;
   };
 }[WritableCollection];
 

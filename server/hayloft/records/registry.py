@@ -18,23 +18,12 @@ from hayloft.vet_contacts.schemas import (
     VetContactSchema,
     VetContactUpdateSchema,
 )
-from hayloft.vet_records.models import VetRecord
-from hayloft.vet_records.schemas import (
-    VetRecordCreateSchema,
-    VetRecordSchema,
-    VetRecordUpdateSchema,
-)
+from hayloft.vet_records.collection import VET_RECORDS
 
 COLLECTIONS: list[Collection[Any]] = [
     RABBITS,
     Collection(VetContact, VetContactSchema, VetContactCreateSchema, VetContactUpdateSchema),
-    Collection(
-        VetRecord,
-        VetRecordSchema,
-        VetRecordCreateSchema,
-        VetRecordUpdateSchema,
-        parent=RABBIT_PARENT,
-    ),
+    VET_RECORDS,
     Collection(Photo, PhotoSchema, PhotoCreateSchema, PhotoUpdateSchema, parent=RABBIT_PARENT),
     Collection(
         Milestone,

@@ -15,6 +15,8 @@ from hayloft.records.schemas import RecordCreateSchema, RecordSchema, RecordUpda
 # Long enough for a whole line of a scanned document.
 MAX_LINE_LENGTH = 200
 MAX_ITEM_COUNT = 30
+MAX_ATTACHMENT_COUNT = 10
+MAX_OCR_TEXT_LENGTH = 50_000
 
 
 class MedicationSchema(BaseSchema):
@@ -34,20 +36,23 @@ class VitalsSchema(BaseSchema):
     resp_rate = Integer(5, 400)
 
 
-class VetRecordFields(BaseSchema):
+class VetRecordListsSchema(BaseSchema):
+    diagnoses = List(Text(min_length=1, max_length=MAX_LINE_LENGTH), max_items=MAX_ITEM_COUNT)
+    procedures = List(Text(min_length=1, max_length=MAX_LINE_LENGTH), max_items=MAX_ITEM_COUNT)
+    medications = List(Document(MedicationSchema), max_items=MAX_ITEM_COUNT)
+    attachment_keys = List(fields.UUID(), max_items=MAX_ATTACHMENT_COUNT)
+
+
+class VetRecordFields(VetRecordListsSchema):
     rabbit_id = fields.UUID(required=True)
     date = CalendarDate(required=True)
     clinic = Text(max_length=MAX_LINE_LENGTH, allow_none=True)
     vet = Text(max_length=MAX_LINE_LENGTH, allow_none=True)
     reason = Text(max_length=MAX_LINE_LENGTH, allow_none=True)
     notes = Text(max_length=MAX_NOTES_LENGTH, allow_none=True)
-    diagnoses = List(Text(min_length=1, max_length=MAX_LINE_LENGTH), max_items=MAX_ITEM_COUNT)
-    procedures = List(Text(min_length=1, max_length=MAX_LINE_LENGTH), max_items=MAX_ITEM_COUNT)
-    medications = List(Document(MedicationSchema), max_items=MAX_ITEM_COUNT)
     vitals = Document(VitalsSchema)
     follow_up_at = CalendarDate(allow_none=True)
-    attachment_keys = List(fields.UUID(), max_items=10)
-    ocr_text = Text(max_length=50_000, allow_none=True)
+    ocr_text = Text(max_length=MAX_OCR_TEXT_LENGTH, allow_none=True)
 
 
 class VetRecordSchema(RecordSchema, VetRecordFields):
@@ -59,4 +64,10 @@ class VetRecordCreateSchema(RecordCreateSchema, VetRecordFields):
 
 
 class VetRecordUpdateSchema(RecordUpdateSchema, VetRecordFields):
-    pass
+    previous_lists = fields.Nested(
+        VetRecordListsSchema,
+        metadata={
+            "description": "The changed lists as they were before this edit. "
+            "Each is merged with the stored list instead of replacing it."
+        },
+    )
