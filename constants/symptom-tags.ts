@@ -26,7 +26,7 @@ export const URGENT_SYMPTOM_LABELS = new Map([
   ['scabsAndSwelling', 'Scabbed face, swollen genitals'],
 ]);
 
-export const OTHER_SYMPTOM_LABELS = new Map([
+const OTHER_SYMPTOM_LABELS = new Map([
   ['eatingLess', 'Eating less'],
   ['avoidingHay', 'Avoiding hay'],
   ['droppingFood', 'Dropping food'],

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NoRabbitsState } from '@/components/rabbits/NoRabbitsState';
+import { ReportScreen } from '@/components/reports/ReportScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { ReportScreen } from '@/components/urgent/ReportScreen';
 import { useRabbits } from '@/hooks/rabbits/useRabbits';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';

@@ -14,9 +14,9 @@ import type { Rabbit } from '@/lib/api/types';
 import { generateId } from '@/lib/ids';
 import {
   buildRabbitFormSchema,
-  convertRabbitToValues,
-  convertValuesToRabbit,
   type RabbitFormValues,
+  toRabbitFields,
+  toRabbitFormValues,
 } from '@/lib/rabbits/rabbit-form';
 
 export function RabbitFormScreen({ navigation, route }: ScreenProps<'RabbitForm'>): ReactElement {
@@ -36,12 +36,12 @@ function RabbitForm({ navigation, rabbit }: RabbitFormProps): ReactElement {
   const showToast = useToast();
   const [rabbitId] = useState(() => rabbit?.id ?? generateId());
   const form = useForm({
-    defaultValues: convertRabbitToValues(rabbit),
+    defaultValues: toRabbitFormValues(rabbit),
     resolver: yupResolver(buildRabbitFormSchema(useToday())),
   });
 
   async function saveRabbit(values: RabbitFormValues): Promise<void> {
-    const fields = convertValuesToRabbit(values);
+    const fields = toRabbitFields(values);
     if (rabbit) {
       await updateRecord('rabbits', rabbit, fields);
     } else {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { RabbitAvatar } from '@/components/rabbits/RabbitAvatar';
+import { ReportScreen } from '@/components/reports/ReportScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { ReportScreen } from '@/components/urgent/ReportScreen';
 import type { ScreenProps } from '@/hooks/navigation/routes';
 import { useReminderTextContext } from '@/hooks/reminders/useReminderTextContext';
 import { useUnits } from '@/hooks/units/useUnits';

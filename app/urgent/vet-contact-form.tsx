@@ -1,22 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { RecordLoader } from '@/components/navigation/RecordLoader';
-import { Button } from '@/components/ui/Button';
+import { DeleteRecordButton } from '@/components/records/DeleteRecordButton';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { SectionBody } from '@/components/ui/Section';
 import { VetContactFields } from '@/components/vet-contacts/VetContactFields';
 import type { ScreenProps } from '@/hooks/navigation/routes';
 import { useToast } from '@/hooks/ui/useToast';
-import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { VetContact } from '@/lib/api/types';
 import { generateId } from '@/lib/ids';
 import { convertEmptyToNull } from '@/lib/validation/text-schemas';
 import {
-  getVetContactFormValues,
+  toVetContactFormValues,
   vetContactFormSchema,
   type VetContactFormValues,
 } from '@/lib/vet-contacts/vet-contact-form';
@@ -36,13 +33,11 @@ interface VetContactFormProps {
 }
 
 function VetContactForm({ contact, defaultKind }: VetContactFormProps): ReactElement {
-  const navigation = useNavigation();
   const showToast = useToast();
   const { createRecord, updateRecord } = useRecordWriter();
-  const deleteContact = useConfirmedDelete('vetContacts', 'vet contact');
   const form = useForm<VetContactFormValues>({
     resolver: yupResolver(vetContactFormSchema),
-    defaultValues: getVetContactFormValues(contact, defaultKind),
+    defaultValues: toVetContactFormValues(contact, defaultKind),
   });
 
   async function saveContact(values: VetContactFormValues): Promise<void> {
@@ -56,25 +51,16 @@ function VetContactForm({ contact, defaultKind }: VetContactFormProps): ReactEle
     showToast({ message: `${values.name} saved` });
   }
 
-  async function deleteAndClose(savedContact: VetContact): Promise<void> {
-    if (!(await deleteContact(savedContact))) return;
-    form.reset();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen form={form} title={contact ? 'Edit vet' : 'New vet'} onSubmit={saveContact}>
       <VetContactFields control={form.control} />
       {contact && (
-        <SectionBody>
-          <Button
-            isDestructive
-            variant="text"
-            icon="trash-outline"
-            label="Delete vet contact"
-            onPress={() => void deleteAndClose(contact)}
-          />
-        </SectionBody>
+        <DeleteRecordButton
+          collection="vetContacts"
+          record={contact}
+          recordLabel="vet contact"
+          onDeleted={() => form.reset()}
+        />
       )}
     </FormScreen>
   );

@@ -7,11 +7,7 @@ import { useLogForm } from '@/hooks/logs/useLogForm';
 import { useLogWriter } from '@/hooks/logs/useLogWriter';
 import { useUnits } from '@/hooks/units/useUnits';
 import type { LogEntry } from '@/lib/api/types';
-import {
-  convertLogToValues,
-  convertValuesToLog,
-  type LogFormValues,
-} from '@/lib/logs/log-form-values';
+import { type LogFormValues, toLogFields, toLogFormValues } from '@/lib/logs/log-form-values';
 
 interface EditLogSheetProps {
   log: LogEntry;
@@ -19,13 +15,13 @@ interface EditLogSheetProps {
 }
 
 export function EditLogSheet({ log, onClose }: EditLogSheetProps): ReactElement {
-  const form = useLogForm(convertLogToValues(log, useUnits()));
+  const form = useLogForm(toLogFormValues(log, useUnits()));
   const { updateLog } = useLogWriter();
   const TypeFields = LOG_FIELD_COMPONENTS[log.type];
 
   function saveLog(values: LogFormValues): Promise<void> {
     const originalAt = Date.parse(log.at);
-    const { at, data, notes } = convertValuesToLog(values, originalAt);
+    const { at, data, notes } = toLogFields(values, originalAt);
     return updateLog(log, { data, notes, at: values.at === originalAt ? log.at : at });
   }
 

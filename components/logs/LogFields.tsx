@@ -24,6 +24,7 @@ import type { LogType } from '@/lib/api/types';
 import { formatTimeAgo } from '@/lib/format/duration';
 import { describeTag } from '@/lib/logs/describe-log';
 import { filterLogsByType, listRecentTags } from '@/lib/logs/log-history';
+import { formatWeight } from '@/lib/units/weight';
 
 const DROPPINGS_OPTIONS = listOptions(FECAL_OUTPUT_LABELS).map((option) => ({
   ...option,
@@ -96,7 +97,7 @@ function BehaviorFields({ control, history }: LogFieldsProps): ReactElement {
 
 function WeightFields({ control, history }: LogFieldsProps): ReactElement {
   const now = useNow();
-  const { formatWeight } = useUnits();
+  const units = useUnits();
   const { field, fieldState } = useController({ control, name: 'weight' });
   const [[rabbitId], at] = useWatch({ control, name: ['rabbitIds', 'at'] });
   const previousLog = filterLogsByType(history, 'weight').find(
@@ -104,7 +105,7 @@ function WeightFields({ control, history }: LogFieldsProps): ReactElement {
   );
   const hint =
     previousLog &&
-    `Previous: ${formatWeight(previousLog.data.weightGrams)}, ${formatTimeAgo(Date.parse(previousLog.at), now)}`;
+    `Previous: ${formatWeight(previousLog.data.weightGrams, units)}, ${formatTimeAgo(Date.parse(previousLog.at), now)}`;
   return (
     <WeightField
       value={field.value}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 
 import { LogRow } from '@/components/logs/LogRow';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/spacing';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -39,11 +38,7 @@ export function LogList({ logs, onLogPress, onEndReached }: LogListProps): React
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (typeof item === 'string') {
-      return (
-        <Text role="heading" variant="labelStrong" color="onSurfaceVariant" style={styles.day}>
-          {formatRelativeDate(item, now)}
-        </Text>
-      );
+      return <DayHeading>{formatRelativeDate(item, now)}</DayHeading>;
     }
     return (
       <LogRow
@@ -68,7 +63,3 @@ export function LogList({ logs, onLogPress, onEndReached }: LogListProps): React
     />
   );
 }
-
-const styles = StyleSheet.create({
-  day: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: 6 },
-});

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 
 import { HistoryRow } from '@/components/reminders/HistoryRow';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/spacing';
 import { useReminderHistory } from '@/hooks/reminders/useReminderHistory';
 import { useReminderTextContext } from '@/hooks/reminders/useReminderTextContext';
 import { useContentBottomPadding } from '@/hooks/ui/useContentBottomPadding';
@@ -32,11 +31,7 @@ export function HistoryList({ reminderId, header }: HistoryListProps): ReactElem
   function renderItem({ item }: { item: CalendarDate | HistoryEntry }): ReactElement {
     if (typeof item !== 'string')
       return <HistoryRow entry={item} showsReminder={!reminderId} textContext={textContext} />;
-    return (
-      <Text role="heading" variant="labelStrong" color="onSurfaceVariant" style={styles.day}>
-        {formatter.formatRelativeDate(item, now)}
-      </Text>
-    );
+    return <DayHeading>{formatter.formatRelativeDate(item, now)}</DayHeading>;
   }
 
   return (
@@ -65,7 +60,3 @@ export function HistoryList({ reminderId, header }: HistoryListProps): ReactElem
     />
   );
 }
-
-const styles = StyleSheet.create({
-  day: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: 6 },
-});

@@ -10,18 +10,11 @@ interface WeightFieldProps {
   onChange: (value: WeightInput) => void;
   error?: string;
   hint?: string;
-  autoFocus?: boolean;
 }
 
 /** One field for grams or kilograms, or two for pounds and ounces. */
-export function WeightField({
-  value,
-  onChange,
-  autoFocus,
-  ...messageProps
-}: WeightFieldProps): ReactElement {
+export function WeightField({ value, onChange, ...messageProps }: WeightFieldProps): ReactElement {
   const inputProps = {
-    autoFocus,
     inputMode: 'decimal',
     value: value.text,
     onChange: (text: string) => onChange({ ...value, text }),

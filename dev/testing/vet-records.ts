@@ -4,8 +4,8 @@ import type { Medication } from '@/lib/api/types';
 import type { UnitSettings } from '@/lib/units/types';
 import { buildDraftId, createDraftStore } from '@/lib/vet-records/draft';
 import {
-  createFormValues,
   createMedication,
+  toVetRecordFormValues,
   type VetRecordFormValues,
 } from '@/lib/vet-records/form-values';
 
@@ -26,7 +26,7 @@ export function buildMedication(overrides: Partial<Medication> = {}): Medication
 }
 
 export function buildFormValues(overrides: Partial<VetRecordFormValues> = {}): VetRecordFormValues {
-  return { ...createFormValues(undefined, '2027-01-09', METRIC_UNITS), ...overrides };
+  return { ...toVetRecordFormValues(undefined, '2027-01-09', METRIC_UNITS), ...overrides };
 }
 
 /** Returns the store of Alex's draft of a new record for Clover. */

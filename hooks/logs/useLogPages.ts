@@ -5,7 +5,7 @@ import { useHouseholdQuery } from '@/hooks/useHouseholdQuery';
 import type { LogEntry, LogType } from '@/lib/api/types';
 import type { LocalRecord } from '@/lib/sync/types';
 
-export const LOG_PAGE_SIZE = 50;
+const LOG_PAGE_SIZE = 50;
 
 interface LogPages {
   query: UseQueryResult<LocalRecord<LogEntry>[]>;

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import type { LogContent } from '@/lib/api/types';
 import { generateId } from '@/lib/ids';
 import { describeAlertEffect } from '@/lib/logs/alert-effect';
-import { convertValuesToLog, type LogFormValues } from '@/lib/logs/log-form-values';
+import { type LogFormValues, toLogFields } from '@/lib/logs/log-form-values';
 
 /** Returns a function that saves one log per selected rabbit, or resolves to false if the user declines. */
 export function useSaveQuickLog(): (values: LogFormValues) => Promise<boolean> {
@@ -35,7 +35,7 @@ export function useSaveQuickLog(): (values: LogFormValues) => Promise<boolean> {
   }
 
   return async (values) => {
-    const fields = convertValuesToLog(values, clock.now());
+    const fields = toLogFields(values, clock.now());
     if (!(await confirmRabbits(fields, values.rabbitIds))) return false;
     await createLogs(
       values.rabbitIds.map((rabbitId) => ({

@@ -13,8 +13,8 @@ import type { VetRecord } from '@/lib/api/types';
 import { buildDraft, type VetRecordDraft } from '@/lib/vet-records/draft';
 import { vetRecordFormSchema } from '@/lib/vet-records/form-schema';
 import {
-  createFormValues,
   toVetRecordFields,
+  toVetRecordFormValues,
   type VetRecordFormValues,
 } from '@/lib/vet-records/form-values';
 
@@ -46,7 +46,7 @@ export function useVetRecordForm({
   const subject = { rabbitId, vetRecordId: record?.id };
   const { writeDraft } = useVetRecordDraft(subject);
   const isClosedRef = useRef(false);
-  const [defaultValues] = useState(() => createFormValues(record, today, units));
+  const [defaultValues] = useState(() => toVetRecordFormValues(record, today, units));
   const [restoredValues] = useState(() =>
     initialDraft ? { ...defaultValues, ...initialDraft } : undefined,
   );

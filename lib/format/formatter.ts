@@ -46,7 +46,6 @@ export interface Formatter extends FormatterOptions {
   formatRelativeDateTime(instant: number, now: number): string;
   /** Returns "Jan 9, 2027, 8:00 AM". */
   formatDateTime(instant: number, style?: DateStyle): string;
-  formatNumber(value: number, maximumFractionDigits?: number): string;
 }
 
 // Constructing an Intl formatter is slow on Hermes, so each is created on first use and retained.
@@ -64,9 +63,6 @@ export function createFormatter(options: FormatterOptions): Formatter {
   const getDateFormat = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-  );
-  const getNumberFormat = memoize(
-    (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
 
   function formatTime(instant: number): string {
@@ -97,8 +93,6 @@ export function createFormatter(options: FormatterOptions): Formatter {
       `${formatRelativeDate(toCalendarDate(instant, timeZone), now)}, ${formatTime(instant)}`,
     formatDateTime: (instant, style) =>
       `${formatDate(toCalendarDate(instant, timeZone), style)}, ${formatTime(instant)}`,
-    formatNumber: (value, maximumFractionDigits = 0) =>
-      getNumberFormat(maximumFractionDigits).format(value),
   };
 }
 

@@ -56,7 +56,7 @@ export function createBlankLogValues(type: LogType, settings: WeightSettings): L
   };
 }
 
-function convertDataToValues(
+function toDataFormValues(
   { type, data }: LogContent,
   settings: WeightSettings,
 ): Partial<LogFormValues> {
@@ -76,10 +76,10 @@ function convertDataToValues(
   }
 }
 
-export function convertLogToValues(log: LogEntry, settings: WeightSettings): LogFormValues {
+export function toLogFormValues(log: LogEntry, settings: WeightSettings): LogFormValues {
   return {
     ...createBlankLogValues(log.type, settings),
-    ...convertDataToValues(log, settings),
+    ...toDataFormValues(log, settings),
     rabbitIds: [log.rabbitId],
     at: Date.parse(log.at),
     notes: log.notes ?? '',
@@ -91,7 +91,7 @@ function requireValue<Value>(value: Value | null, fieldName: string): Value {
   return value;
 }
 
-function convertValuesToContent(values: LogFormValues): LogContent {
+function toLogContent(values: LogFormValues): LogContent {
   const { type, food, amount, appetite, fecalOutput } = values;
   switch (type) {
     case 'feeding':
@@ -118,12 +118,12 @@ function convertValuesToContent(values: LogFormValues): LogContent {
 }
 
 /** `values` must have passed the log form's schema. */
-export function convertValuesToLog(
+export function toLogFields(
   values: LogFormValues,
   defaultAt: number,
 ): LogContent & Pick<LogEntry, 'at' | 'notes'> {
   return {
-    ...convertValuesToContent(values),
+    ...toLogContent(values),
     at: toIsoString(values.at ?? defaultAt),
     notes: convertEmptyToNull(values.notes),
   };

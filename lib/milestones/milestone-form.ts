@@ -16,7 +16,7 @@ export const milestoneFormSchema = object({
 
 export type MilestoneFormValues = InferType<typeof milestoneFormSchema>;
 
-export function getMilestoneFormValues(
+export function toMilestoneFormValues(
   milestone: Milestone | undefined,
   today: CalendarDate,
 ): MilestoneFormValues {

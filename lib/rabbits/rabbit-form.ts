@@ -39,7 +39,7 @@ export function buildRabbitFormSchema(today: CalendarDate): ObjectSchema<RabbitF
   });
 }
 
-export function convertRabbitToValues(rabbit?: Rabbit): RabbitFormValues {
+export function toRabbitFormValues(rabbit?: Rabbit): RabbitFormValues {
   return {
     name: rabbit?.name ?? '',
     sex: rabbit?.sex ?? 'unknown',
@@ -53,9 +53,7 @@ export function convertRabbitToValues(rabbit?: Rabbit): RabbitFormValues {
   };
 }
 
-export function convertValuesToRabbit(
-  values: RabbitFormValues,
-): Pick<Rabbit, keyof RabbitFormValues> {
+export function toRabbitFields(values: RabbitFormValues): Pick<Rabbit, keyof RabbitFormValues> {
   return {
     ...values,
     breed: convertEmptyToNull(values.breed),

@@ -1,8 +1,11 @@
+import { round } from 'es-toolkit';
+
 import type { Formatter } from '@/lib/format/formatter';
 import { formatCount } from '@/lib/format/text';
 import { type EpochDay, fromEpochDay } from '@/lib/reminders/wall-clock';
 import { computePercentChange, type WeightChange } from '@/lib/trends/weight-flags';
 import type { Weight } from '@/lib/trends/weights';
+import { formatDecimal } from '@/lib/units/decimal';
 import type { UnitSettings } from '@/lib/units/types';
 import { formatWeight } from '@/lib/units/weight';
 
@@ -24,7 +27,8 @@ export function formatDay(day: EpochDay, { formatter, today }: TrendTextContext)
 
 /** Returns the unsigned change, such as "12.5%". */
 export function formatPercentChange(change: WeightChange, { formatter }: TrendTextContext): string {
-  return `${formatter.formatNumber(Math.abs(computePercentChange(change)), 1)}%`;
+  const percent = round(Math.abs(computePercentChange(change)), 1);
+  return `${formatDecimal(percent, formatter.locale)}%`;
 }
 
 /** Returns "in 10 days". */

@@ -5,7 +5,7 @@ import type { ParsedMeasurement } from '@/lib/units/types';
 import { parseWeightInput } from '@/lib/units/weight-input';
 
 /** Builds a schema that fails with the error of `parse` and accepts blank input. */
-export function createMeasurementSchema<Input extends object | string>(
+export function buildMeasurementSchema<Input extends object | string>(
   parse: (input: Input) => ParsedMeasurement,
 ): MixedSchema<Input> {
   return (mixed<Input>().defined() as MixedSchema<Input>).test('measurement', (input, context) => {
@@ -14,9 +14,9 @@ export function createMeasurementSchema<Input extends object | string>(
   });
 }
 
-export const optionalTemperatureSchema = createMeasurementSchema(parseTemperatureInput);
+export const optionalTemperatureSchema = buildMeasurementSchema(parseTemperatureInput);
 
-export const optionalWeightSchema = createMeasurementSchema(parseWeightInput);
+export const optionalWeightSchema = buildMeasurementSchema(parseWeightInput);
 
 export const requiredWeightSchema = optionalWeightSchema.test(
   'required',

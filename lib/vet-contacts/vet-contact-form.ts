@@ -42,7 +42,7 @@ export const vetContactFormSchema = object({
 
 export type VetContactFormValues = InferType<typeof vetContactFormSchema>;
 
-export function getVetContactFormValues(
+export function toVetContactFormValues(
   contact: VetContact | undefined,
   defaultKind: VetContact['kind'] = 'regular',
 ): VetContactFormValues {

@@ -2,9 +2,9 @@ import { buildVetRecord } from '@/dev/testing/factories';
 import { buildFormValues, buildMedication } from '@/dev/testing/vet-records';
 import { vetRecordFormSchema } from '@/lib/vet-records/form-schema';
 import {
-  createFormValues,
   createMedication,
   toVetRecordFields,
+  toVetRecordFormValues,
   type VetRecordFormValues,
 } from '@/lib/vet-records/form-values';
 
@@ -22,7 +22,7 @@ describe('vet record form', () => {
     });
     const units = { weightUnit: 'lbOz', temperatureUnit: 'fahrenheit', locale: 'en-US' } as const;
 
-    const fields = submitValues(createFormValues(record, '2027-01-09', units));
+    const fields = submitValues(toVetRecordFormValues(record, '2027-01-09', units));
 
     expect({ ...record, ...fields }).toStrictEqual(record);
   });

@@ -1,7 +1,7 @@
 import {
+  type AnyObject,
   array,
   type ArraySchema,
-  type AnyObject,
   mixed,
   object,
   type ObjectSchema,
@@ -11,7 +11,7 @@ import {
 
 import { LIMITS } from '@/lib/api/generated/limits';
 import {
-  createMeasurementSchema,
+  buildMeasurementSchema,
   optionalTemperatureSchema,
   optionalWeightSchema,
 } from '@/lib/units/schemas';
@@ -59,8 +59,8 @@ export const vetRecordFormSchema: ObjectSchema<VetRecordFormValues> = object({
     .max(LIMITS.VetRecordCreate.medications.maxItems, MAX_ITEMS_MESSAGE),
   weight: optionalWeightSchema,
   temperature: optionalTemperatureSchema,
-  heartRate: createMeasurementSchema((text: string) => parseRate('heartRate', text)),
-  respRate: createMeasurementSchema((text: string) => parseRate('respRate', text)),
+  heartRate: buildMeasurementSchema((text: string) => parseRate('heartRate', text)),
+  respRate: buildMeasurementSchema((text: string) => parseRate('respRate', text)),
   followUpAt: string().defined().nullable().test('minDate', BEFORE_VISIT_MESSAGE, isNotBeforeVisit),
   attachments: mixed<Attachment[]>().defined(),
 });

@@ -53,7 +53,7 @@ export function isBlankMedication({ name, dose, frequency, until }: Medication):
   return !(name || dose || frequency || until);
 }
 
-export function createFormValues(
+export function toVetRecordFormValues(
   record: VetRecord | undefined,
   today: CalendarDate,
   units: UnitSettings,

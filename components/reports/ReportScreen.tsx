@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportSections } from '@/components/reports/ReportSections';
 import { Banner } from '@/components/ui/Banner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Screen } from '@/components/ui/Screen';
 import { SectionBody } from '@/components/ui/Section';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { ReportSections } from '@/components/urgent/ReportSections';
 import { CallVetButtons } from '@/components/vet-contacts/CallVetButtons';
 import { SPACING } from '@/constants/spacing';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
