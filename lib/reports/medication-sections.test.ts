@@ -59,7 +59,7 @@ it('lists an old prescription without an end date as earlier medication', () => 
 
   expect(listRows({ vetRecords, reminderStates: [] })).toMatchObject({
     current: [],
-    earlier: [{ detail: 'Prescribed Jun 1, 2026 · No end date, so it may continue' }],
+    earlier: [{ detail: 'Prescribed Jun 1, 2026\nNo end date, so it may continue' }],
   });
 });
 

@@ -68,6 +68,12 @@ describe('buildCourseOffer', () => {
     });
   });
 
+  it('does not end a tapering course after its first period', () => {
+    expect(offerCourse({ frequency: 'BID for 3 days, then once daily' })).toMatchObject({
+      defaults: { endDate: null },
+    });
+  });
+
   it('offers nothing for a finished course', () => {
     expect(offerCourse({ until: '2027-01-08' }).status).toBe('expired');
   });
