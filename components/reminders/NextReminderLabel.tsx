@@ -4,6 +4,7 @@ import { DueCaption } from '@/components/reminders/DueCaption';
 import { useReminderStates } from '@/hooks/reminders/useReminderStates';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
+import { useIsHouseholdDownloaded } from '@/hooks/useSyncStatus';
 import { type DueItem, findNextDueItem } from '@/lib/reminders/due-items';
 import { describeTime, type TimeTextContext } from '@/lib/reminders/due-text';
 import { filterByRabbit } from '@/lib/reminders/reminder-state';
@@ -18,7 +19,8 @@ export function NextReminderLabel({ rabbitId }: { rabbitId: string }): ReactNode
   const { data: states } = useReminderStates();
   const formatter = useFormatter();
   const now = useNow();
-  if (!states) return null;
+  const isDownloaded = useIsHouseholdDownloaded();
+  if (!states || !isDownloaded) return null;
 
   const item = findNextDueItem(filterByRabbit(states, rabbitId), now);
   return (

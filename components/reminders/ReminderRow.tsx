@@ -6,9 +6,9 @@ import { DUE_STATUS_COLORS } from '@/components/reminders/status-styles';
 import { ListRow } from '@/components/ui/ListRow';
 import { PendingMarker } from '@/components/ui/PendingMarker';
 import { REMINDER_CATEGORIES } from '@/constants/reminder-categories';
+import { useNextDueItem } from '@/hooks/reminders/useNextDueItem';
 import { joinDetails } from '@/lib/format/text';
 import { describeCourseProgress } from '@/lib/reminders/course';
-import { findNextDueItem } from '@/lib/reminders/due-items';
 import { describeDueStatus, type ReminderTextContext } from '@/lib/reminders/due-text';
 import type { ReminderState } from '@/lib/reminders/reminder-state';
 import { describeRepeat } from '@/lib/reminders/repeat-text';
@@ -21,7 +21,7 @@ interface ReminderRowProps {
 export function ReminderRow({ state, textContext }: ReminderRowProps): ReactElement {
   const { reminder, rabbits, schedule } = state;
   const { navigate } = useNavigation();
-  const item = findNextDueItem([state], textContext.now);
+  const item = useNextDueItem(state, textContext.now);
   const summary = joinDetails([
     describeRepeat(schedule, textContext.formatter),
     rabbits.length > 1 && `${rabbits.length} rabbits`,

@@ -9,9 +9,9 @@ import { PendingMarker } from '@/components/ui/PendingMarker';
 import { Section } from '@/components/ui/Section';
 import { VetRecordLink } from '@/components/vet-records/VetRecordLink';
 import { REMINDER_CATEGORIES } from '@/constants/reminder-categories';
+import { useNextDueItem } from '@/hooks/reminders/useNextDueItem';
 import { useReminderTextContext } from '@/hooks/reminders/useReminderTextContext';
 import { usePermissions } from '@/hooks/usePermissions';
-import { findNextDueItem } from '@/lib/reminders/due-items';
 import { formatRabbitNames } from '@/lib/reminders/due-text';
 import { getActivity, type ReminderState } from '@/lib/reminders/reminder-state';
 import { describeRepeat } from '@/lib/reminders/repeat-text';
@@ -27,7 +27,7 @@ export function ReminderSummary({ state }: { state: ReminderState }): ReactEleme
   const { canModify } = usePermissions();
   const textContext = useReminderTextContext();
   const { label, icon } = REMINDER_CATEGORIES[reminder.category];
-  const item = findNextDueItem([state], textContext.now);
+  const item = useNextDueItem(state, textContext.now);
   const activity = getActivity(state);
 
   return (

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildRabbit, buildReminderEvent, RABBIT_ID } from '@/dev/testing/factories';
 import { pressButton } from '@/dev/testing/interactions';
+import { arrangePartialDownload } from '@/dev/testing/partial-download';
 import { buildReminderRecords } from '@/dev/testing/reminder-context';
 import { renderScreen } from '@/dev/testing/render-screen';
 
@@ -30,6 +31,18 @@ describe('RemindersTab', () => {
     await renderTab(buildReminderRecords({}, [buildReminderEvent()]));
 
     expect(await screen.findByText('Due tomorrow 08:00')).toBeOnTheScreen();
+  });
+
+  it('shows no due time during the first download', async () => {
+    await renderScreen('RabbitDetail', {
+      params: { rabbitId: RABBIT_ID, tab: 'reminders' },
+      records: buildReminderRecords({}, [buildReminderEvent()]),
+      beforeRender: arrangePartialDownload,
+    });
+
+    await screen.findByLabelText('Scheduled');
+
+    expect(screen.queryByText('Due tomorrow 08:00')).toBeNull();
   });
 
   it('preselects the rabbit in a new reminder', async () => {

@@ -7,6 +7,7 @@ import {
   REMINDER_ID,
   USER_ID,
 } from '@/dev/testing/factories';
+import { arrangePartialDownload } from '@/dev/testing/partial-download';
 import { buildReminderRecords, createReminderContext } from '@/dev/testing/reminder-context';
 import { buildInstant, buildIsoTime, buildReminderState } from '@/dev/testing/reminder-state';
 import {
@@ -109,18 +110,7 @@ describe('listDoseWarnings', () => {
 
   it('warns a sole member whose first download is incomplete', async () => {
     const context = await createStaleContext({ isReachable: true, isSoleMember: true });
-    const { server, syncEngine } = context;
-    await syncEngine.eraseAccount();
-    server.onRequest = async (request) => {
-      if (request.query.since) return null;
-      const response = await server.handleRequest(request);
-      return {
-        ...response,
-        body: request.path.endsWith('/sync') ? { ...response.body, hasMore: true } : response.body,
-      };
-    };
-    await syncEngine.openAccount(USER_ID);
-    await syncEngine.syncAll();
+    await arrangePartialDownload(context);
 
     expect(await listDoseWarnings(context, occurrence)).toMatchObject([{ kind: 'staleSync' }]);
   });

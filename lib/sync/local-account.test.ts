@@ -92,6 +92,18 @@ describe('access with an end date', () => {
     },
   );
 
+  it('sends a log edit that was queued before the expiry', async () => {
+    const log = buildLog({ at: formatTimeAgo(HOUR_MS) });
+    const harness = await createOfflineHarness({ logs: [log] }, access);
+    await harness.engine.updateRecord(HOUSEHOLD_ID, 'logs', log, { notes: 'Corrected' });
+    await setImmediate();
+    harness.clock.advanceBy(DAY_MS);
+
+    await harness.reconnect();
+
+    expect(harness.listServerLogs()).toMatchObject([{ notes: 'Corrected' }]);
+  });
+
   it('downloads the household again when an owner extends the access', async () => {
     const harness = await createOfflineHarness({ logs: [buildLog()] }, access);
     await harness.otherClient.updateMember(HOUSEHOLD_ID, USER_ID, { accessExpiresAt: null });
