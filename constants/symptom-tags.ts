@@ -42,3 +42,21 @@ const OTHER_SYMPTOM_LABELS = new Map([
 
 /** A tag that is absent from this map is the user's own text and is shown as typed. */
 export const SYMPTOM_LABELS = new Map([...URGENT_SYMPTOM_LABELS, ...OTHER_SYMPTOM_LABELS]);
+
+/** Other ways of typing an urgent sign, by tag id. */
+export const SYMPTOM_ALIASES = new Map([
+  ['notEating', ['won’t eat', 'isn’t eating', 'stopped eating', 'no appetite', 'refusing food']],
+  ['noDroppings', ['no poop', 'no poops', 'no poo', 'not pooping', 'not pooing']],
+  ['lethargic', ['lethargy', 'listless']],
+  ['hunched', ['hunched up', 'hunched over']],
+  ['swollenBelly', ['swollen belly', 'hard belly', 'bloat', 'bloated']],
+  ['wateryDiarrhea', ['watery diarrhoea', 'diarrhea', 'diarrhoea']],
+  ['laboredBreathing', ['laboured breathing', 'trouble breathing', 'gasping']],
+  ['headTilt', ['tilted head']],
+  ['seizure', ['seizures']],
+  ['unresponsive', ['collapsed']],
+  ['maggots', ['flystrike', 'fly strike']],
+  ['heatstroke', ['heatstroke', 'heat stroke']],
+  ['bloodyUrine', ['blood in urine']],
+  ['suspectedPoisoning', ['poisoning', 'poisoned']],
+]);

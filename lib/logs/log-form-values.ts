@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit';
 
 import { BEHAVIOR_TAGS } from '@/constants/log-types';
-import { SYMPTOM_LABELS } from '@/constants/symptom-tags';
+import { SYMPTOM_LABELS, URGENT_SYMPTOM_LABELS } from '@/constants/symptom-tags';
 import type { LogContent, LogEntry, LogEntryOf, LogType } from '@/lib/api/types';
 import type { Appetite, FecalOutput } from '@/lib/logs/describe-log';
 import { mergeTags } from '@/lib/logs/tags';
@@ -102,7 +102,8 @@ function toLogContent(values: LogFormValues): LogContent {
     case 'litter':
       return { type, data: { state: values.litterState, ...(fecalOutput && { fecalOutput }) } };
     case 'behavior': {
-      const tags = mergeTags(values.behaviorTags, values.behaviorText, BEHAVIOR_TAGS);
+      const knownTags = [...BEHAVIOR_TAGS, ...URGENT_SYMPTOM_LABELS.keys()];
+      const tags = mergeTags(values.behaviorTags, values.behaviorText, knownTags);
       return { type, data: { mood: requireValue(values.mood, 'mood'), tags } };
     }
     case 'weight':

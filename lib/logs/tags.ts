@@ -1,10 +1,16 @@
+import { SYMPTOM_ALIASES } from '@/constants/symptom-tags';
 import { uniqBy } from 'es-toolkit';
 
 import { normalizeSearchText } from '@/lib/format/search';
 import { describeTag } from '@/lib/logs/describe-log';
 
-function normalizeTag(tag: string): string {
-  return normalizeSearchText(describeTag(tag)).replace(/[.!]+$/, '');
+function normalizeName(name: string): string {
+  return normalizeSearchText(name).replace(/'|[.!]+$/g, '');
+}
+
+function isNameOfTag(text: string, tag: string): boolean {
+  const names = [describeTag(tag), ...(SYMPTOM_ALIASES.get(tag) ?? [])];
+  return names.some((name) => normalizeName(name) === normalizeName(text));
 }
 
 export function splitTags(text: string): string[] {
@@ -15,7 +21,7 @@ export function splitTags(text: string): string[] {
 }
 
 /**
- * Appends the comma-separated tags of `text` to `selectedTags`. Typing the label of one of
+ * Appends the comma-separated tags of `text` to `selectedTags`. Typing the label or an alias of one of
  * `knownTags` selects that tag, so that "not eating" raises the same alert as its chip.
  */
 export function mergeTags(
@@ -24,7 +30,7 @@ export function mergeTags(
   knownTags: readonly string[],
 ): string[] {
   const typedTags = splitTags(text).map(
-    (tag) => knownTags.find((knownTag) => normalizeTag(knownTag) === normalizeTag(tag)) ?? tag,
+    (tag) => knownTags.find((knownTag) => isNameOfTag(tag, knownTag)) ?? tag,
   );
-  return uniqBy([...selectedTags, ...typedTags], normalizeTag);
+  return uniqBy([...selectedTags, ...typedTags], (tag) => normalizeName(describeTag(tag)));
 }
