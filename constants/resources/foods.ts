@@ -13,7 +13,18 @@ export const FOOD_GROUPS: FoodGroup[] = [
   {
     rating: 'daily',
     reason: 'High in fiber. Keep it available at all times.',
-    foods: ['Timothy hay', ['Orchard hay', 'orchard grass'], 'Meadow hay', 'Oat hay'],
+    foods: [
+      ['Grass hay', 'hay'],
+      'Timothy hay',
+      ['Orchard hay', 'orchard grass'],
+      'Meadow hay',
+      'Oat hay',
+    ],
+  },
+  {
+    rating: 'daily',
+    reason: 'A small measured portion, with at least 18% fiber.',
+    foods: [['Rabbit pellets', 'pellets', 'rabbit nuggets']],
   },
   {
     rating: 'daily',

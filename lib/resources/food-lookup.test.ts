@@ -1,6 +1,8 @@
 import { FOODS, lookUpFood } from '@/lib/resources/food-lookup';
 
 it.each([
+  ['hay', 'Grass hay'],
+  ['pellets', 'Rabbit pellets'],
   ['rocket', 'Arugula'],
   [' Courgettes ', 'Zucchini'],
   ['STRAWBERRIES', 'Strawberry'],
