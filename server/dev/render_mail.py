@@ -14,10 +14,10 @@ from hayloft.accounts.mail import (
 from hayloft.accounts.models import User
 from hayloft.alerts.mail import build_alert_mail
 from hayloft.households.models import Household
+from hayloft.invites.mail import build_invite_mail
 from hayloft.invites.models import Invite
 from hayloft.logs.models import LogEntry
 from hayloft.mail.content import MailContent
-from hayloft.mail.invites import build_invite_mail
 from hayloft.reminder_mail.mail import OccurrenceSummary, build_checkup_mail, build_medication_mail
 from hayloft.reminders.models import Reminder
 from hayloft.vet_contacts.models import VetContact

@@ -46,6 +46,18 @@ def get_current_user() -> User:
     return user
 
 
+def lock_current_user() -> User:
+    """Serialize the requests that change the user or the set of their households.
+
+    Call this before locking any household. FOR NO KEY UPDATE does not block the foreign key check
+    of a record write, which already holds its household's lock and would deadlock.
+    """
+    user = db.session.get(User, get_current_user_id(), with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthorizedError
+    return user
+
+
 def get_user_rate_limit_key() -> str:
     return str(get_current_user_id())
 

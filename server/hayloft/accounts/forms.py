@@ -7,9 +7,8 @@ from wtforms.validators import DataRequired, InputRequired, Length
 from wtforms.widgets import PasswordInput
 
 from hayloft.accounts.models import MAX_DISPLAY_NAME_LENGTH
-from hayloft.api.fields import UNSTORABLE_CHARACTER, WHITESPACE
+from hayloft.api.fields import MAX_EMAIL_LENGTH, UNSTORABLE_CHARACTER, WHITESPACE
 
-MAX_EMAIL_LENGTH = 254
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 TOO_LONG_MESSAGE = "Use %(max)d characters or fewer."

@@ -7,8 +7,8 @@ from flask_limiter.util import get_remote_address
 from werkzeug import Response
 
 from hayloft.accounts.authentication import get_user_rate_limit_key
-from hayloft.accounts.forms import MAX_EMAIL_LENGTH
 from hayloft.accounts.service import normalize_email
+from hayloft.api.fields import MAX_EMAIL_LENGTH
 from hayloft.extensions import limiter
 
 

@@ -3,12 +3,12 @@
 from typing import Any
 
 from hayloft.accounts import rate_limits
-from hayloft.accounts.authentication import get_current_user
+from hayloft.accounts.authentication import get_current_user, lock_current_user
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.accounts.mail import build_account_deleted_mail, build_verification_mail
 from hayloft.accounts.models import User
 from hayloft.accounts.schemas import AccountSchema, AccountUpdateSchema
 from hayloft.extensions import db
-from hayloft.households.blueprint import create_authenticated_blueprint
 from hayloft.mail.outbox import queue_mail
 from hayloft.members.accounts import remove_user_from_all_households, touch_memberships
 
@@ -27,7 +27,7 @@ def get_account() -> User:
 @blueprint.response(200, AccountSchema)
 def update_account(changes: dict[str, Any]) -> User:
     """Change the display name, units or mail settings."""
-    user = get_current_user()
+    user = lock_current_user()
     if "display_name" in changes:
         touch_memberships(user.id)
     for name, value in changes.items():
@@ -45,7 +45,7 @@ def delete_account() -> None:
     Its entries in other households remain without an author. The last owner of a household with
     other members gets 409 `last_owner`.
     """
-    user = get_current_user()
+    user = lock_current_user()
     remove_user_from_all_households(user.id)
     # Sessions, authorization codes, push tokens and article notes are deleted by cascade.
     db.session.delete(user)

@@ -1,13 +1,18 @@
+from typing import ClassVar
+
 from marshmallow import fields
 
 from hayloft.accounts.models import MAX_DISPLAY_NAME_LENGTH, User
 from hayloft.api.fields import Boolean, Choice, Instant, Text
-from hayloft.api.schemas import BaseSchema, ResponseSchema
+from hayloft.api.schemas import BodySchema, ResponseSchema
 from hayloft.households.schemas import HouseholdSummarySchema
 from hayloft.households.service import list_household_summaries
 
 
-class AccountUpdateSchema(BaseSchema):
+class AccountUpdateSchema(BodySchema):
+    # `email` is refused instead, so that an attempt to change it does not appear to succeed.
+    read_only_keys: ClassVar = {"id", "createdAt", "updatedAt"}
+
     display_name = Text(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)
     weight_unit = Choice(["g", "kg", "lbOz"])
     temperature_unit = Choice(["celsius", "fahrenheit"])

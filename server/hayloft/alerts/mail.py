@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from hayloft.alerts.urgent_signs import list_urgent_signs
 from hayloft.households.models import Household
 from hayloft.logs.models import LogEntry
-from hayloft.mail.content import Detail, MailContent, build_open_app_action, format_instant
+from hayloft.mail.content import Detail, MailContent, build_open_app_action, format_local_time
 from hayloft.vet_contacts.models import VetContact
 
 VET_LABELS = {"regular": "Your vet", "outOfHours": "Out-of-hours vet"}
@@ -21,7 +21,7 @@ def build_alert_mail(
     signs = list_urgent_signs(log.data)
     details = [
         Detail("What was logged", ", ".join(signs).capitalize()),
-        Detail("When", format_instant(log.at, household.time_zone)),
+        Detail("When", format_local_time(log.at, household.time_zone)),
     ]
     if log.notes:
         details.append(Detail("Notes", log.notes))

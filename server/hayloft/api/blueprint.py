@@ -1,5 +1,6 @@
 """The blueprint class of all JSON routes."""
 
+import json
 from collections.abc import Callable
 from http import HTTPStatus
 from typing import Any, NoReturn, TypeVar
@@ -8,19 +9,20 @@ from flask import Request
 from flask_smorest.blueprint import Blueprint as BaseBlueprint
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
-
-from hayloft.api.errors import ApiError
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 View = TypeVar("View", bound=Callable[..., object])
 
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> object:  # noqa: ARG002
+        if not req.is_json:
+            raise UnsupportedMediaType("Content-Type must be application/json.")
         try:
-            body = req.get_json()
-        except RecursionError as error:
-            message = "The JSON body is nested too deeply."
-            raise ApiError(HTTPStatus.BAD_REQUEST, "bad_request", message) from error
+            # req.get_json() reports the position of a syntax error only in debug mode.
+            body = json.loads(req.get_data())
+        except (ValueError, RecursionError) as error:
+            raise BadRequest(f"The body is not valid JSON: {error}") from error
         if not isinstance(body, dict):
             raise ValidationError("Must be a JSON object.")
         return body

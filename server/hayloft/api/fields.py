@@ -14,6 +14,7 @@ MIN_YEAR = 1970
 MAX_YEAR = 2200
 MAX_LABEL_LENGTH = 100
 MAX_NOTES_LENGTH = 5000
+MAX_EMAIL_LENGTH = 254
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -53,6 +54,12 @@ class Integer(fields.Integer):
         bounds = validate.Range(minimum, maximum, error=error)
         super().__init__(strict=True, validate=bounds, **kwargs)
 
+    def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> int:
+        # JSON does not distinguish 1750.0 from 1750.
+        if isinstance(value, float) and value.is_integer():
+            value = int(value)
+        return super()._deserialize(value, *args, **kwargs)
+
 
 class Boolean(fields.Boolean):
     """A JSON boolean. Strings and numbers are refused."""
@@ -66,6 +73,12 @@ class Boolean(fields.Boolean):
 class Instant(fields.AwareDateTime):
     """An ISO 8601 date-time with an offset, loaded as UTC with millisecond resolution."""
 
+    def __init__(self, **kwargs: Any) -> None:
+        message = "Must be an ISO 8601 date-time with an offset, such as 2027-01-09T08:00:00Z."
+        super().__init__(
+            error_messages={"invalid": message, "invalid_awareness": message}, **kwargs
+        )
+
     def _serialize(self, value: datetime | None, *_args: Any, **_kwargs: Any) -> str | None:
         return format_instant(value) if value else None
 
@@ -77,7 +90,8 @@ class Instant(fields.AwareDateTime):
 
 class CalendarDate(fields.Date):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(validate=_validate_year, **kwargs)
+        message = "Must be a valid date in the format YYYY-MM-DD."
+        super().__init__(validate=_validate_year, error_messages={"invalid": message}, **kwargs)
 
 
 class TimeZone(fields.String):
@@ -107,14 +121,19 @@ class List(fields.List[Any]):
 
 
 class Document(fields.Nested):
-    """A nested object that is validated and then kept in its JSON form, for a JSONB column."""
+    """A nested object that is validated and then kept in its JSON form, for a JSONB column.
+
+    A key whose value is null counts as omitted.
+    """
 
     def _serialize(self, *args: Any, **_kwargs: Any) -> object:
         stored_json, *_ = args
         return stored_json
 
-    def _deserialize(self, *args: Any, **kwargs: Any) -> object:
-        return self.schema.dump(super()._deserialize(*args, **kwargs))
+    def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> object:
+        if isinstance(value, dict):
+            value = {key: item for key, item in value.items() if item is not None}
+        return self.schema.dump(super()._deserialize(value, *args, **kwargs))
 
 
 def _validate_year(value: date) -> None:

@@ -2,7 +2,7 @@
 
 from typing import Any, ClassVar
 
-from marshmallow import Schema, ValidationError, fields
+from marshmallow import Schema, ValidationError, fields, pre_load
 
 
 def to_camel_case(name: str) -> str:
@@ -13,6 +13,16 @@ def to_camel_case(name: str) -> str:
 class BaseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or to_camel_case(field_name)
+
+
+class BodySchema(BaseSchema):
+    """Ignores `read_only_keys`, so that a client can send back an object that it received."""
+
+    read_only_keys: ClassVar[set[str]]
+
+    @pre_load
+    def drop_read_only_keys(self, body: dict[str, object], **_kwargs: Any) -> dict[str, object]:
+        return {key: value for key, value in body.items() if key not in self.read_only_keys}
 
 
 class ResponseSchema(BaseSchema):

@@ -5,17 +5,16 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hayloft.accounts.authentication import get_current_user_id
-from hayloft.api.fields import MAX_NOTES_LENGTH, Instant, Text
-from hayloft.api.schemas import BaseSchema, ResponseSchema
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.article_notes.models import ArticleNote
+from hayloft.article_notes.schemas import ArticleNoteSchema, ArticleNoteUpdateSchema
 from hayloft.clock import cap_at_current_time
 from hayloft.extensions import db
-from hayloft.households.blueprint import create_authenticated_blueprint
 
 ARTICLE_ID_PATTERN = re.compile(r"^[A-Za-z0-9_-]{1,64}$")
 ARTICLE_ID_PARAMETER = {
@@ -27,16 +26,6 @@ ARTICLE_ID_PARAMETER = {
 MAX_NOTE_COUNT = 200
 
 blueprint = create_authenticated_blueprint("article_notes", "/me/article-notes")
-
-
-class ArticleNoteUpdateSchema(BaseSchema):
-    text = Text(max_length=MAX_NOTES_LENGTH, required=True)
-    updated_at = Instant(required=True)
-
-
-class ArticleNoteSchema(ResponseSchema, ArticleNoteUpdateSchema):
-    user_id = fields.UUID()
-    article_id = fields.String()
 
 
 @blueprint.get("")

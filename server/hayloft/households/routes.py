@@ -2,11 +2,11 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from hayloft.accounts.authentication import get_current_user_id
+from hayloft.accounts.authentication import lock_current_user
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.clock import cap_at_current_time
 from hayloft.extensions import db
 from hayloft.households.access import OWNER_ROLES, begin_write, require_member
-from hayloft.households.blueprint import create_authenticated_blueprint
 from hayloft.households.models import Household, Membership
 from hayloft.households.schemas import (
     HouseholdCreateSchema,
@@ -15,6 +15,8 @@ from hayloft.households.schemas import (
     HouseholdUpdateSchema,
 )
 from hayloft.households.service import change_household, erase_household, insert_household
+
+HOUSEHOLD_PATH = "/households/<uuid:household_id>"
 
 blueprint = create_authenticated_blueprint("households", "/households")
 
@@ -26,7 +28,7 @@ blueprint = create_authenticated_blueprint("households", "/households")
 @blueprint.errors(403)
 def create_household(values: dict[str, Any]) -> tuple[Membership, HTTPStatus]:
     """Create a household with the current user as its owner."""
-    is_created = insert_household(get_current_user_id(), values)
+    is_created = insert_household(lock_current_user().id, values)
     actor = require_member(values["id"])
     membership = db.session.get_one(Membership, (actor.household_id, actor.user_id))
     db.session.commit()

@@ -1,7 +1,9 @@
+from typing import ClassVar
+
 from marshmallow import fields
 
 from hayloft.api.fields import Choice, Instant, Text, TimeZone
-from hayloft.api.schemas import BaseSchema, ResponseSchema
+from hayloft.api.schemas import BaseSchema, BodySchema, ResponseSchema
 from hayloft.households.models import Role
 from hayloft.records.schemas import PartialSchema, SyncedSchema
 
@@ -15,11 +17,15 @@ class HouseholdSchema(SyncedSchema, HouseholdFields):
     created_by = fields.UUID(allow_none=True)
 
 
-class HouseholdCreateSchema(HouseholdFields):
+class HouseholdCreateSchema(BodySchema, HouseholdFields):
+    read_only_keys: ClassVar = {"createdBy", "createdAt", "updatedAt"}
+
     id = fields.UUID(required=True)
 
 
-class HouseholdUpdateSchema(PartialSchema, HouseholdFields):
+class HouseholdUpdateSchema(PartialSchema, BodySchema, HouseholdFields):
+    read_only_keys: ClassVar = {"id", "householdId", "createdBy", "createdAt"}
+
     updated_at = Instant()
 
 

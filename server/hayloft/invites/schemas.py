@@ -1,9 +1,10 @@
-from typing import Any
+from typing import Any, ClassVar
+from uuid import uuid4
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from hayloft.api.fields import MAX_LABEL_LENGTH, Choice, Instant, Text
-from hayloft.api.schemas import BaseSchema
+from hayloft.api.fields import MAX_EMAIL_LENGTH, MAX_LABEL_LENGTH, Choice, Instant, Text
+from hayloft.api.schemas import BaseSchema, BodySchema
 from hayloft.clock import get_current_time
 from hayloft.households.models import Role
 from hayloft.invites.models import InviteStatus
@@ -24,9 +25,12 @@ class InviteSchema(SyncedSchema, InviteFields):
     used_by = fields.UUID(allow_none=True)
 
 
-class InviteCreateSchema(InviteFields):
+class InviteCreateSchema(BodySchema, InviteFields):
+    read_only_keys: ClassVar = {"householdId", "createdBy", "createdAt", "updatedAt"}
+
+    id = fields.UUID(load_default=uuid4, metadata={"description": "Generated when omitted."})
     email = Text(
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         validate=validate.Email(),
         allow_none=True,
         metadata={"description": "An address to mail the code to.", "format": "email"},

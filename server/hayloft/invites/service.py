@@ -1,30 +1,32 @@
 """Issues, revokes and expires invites. The caller authorizes and commits."""
 
-from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
 from hayloft.clock import get_current_time
 from hayloft.extensions import db
 from hayloft.invites.codes import generate_code
+from hayloft.invites.mail import queue_invite_mail
 from hayloft.invites.models import Invite, InviteStatus
 from hayloft.sync.revisions import Revision, begin_revisions
 
 INVITE_LIFETIME = timedelta(days=7)
 
 
-def issue_invite(
-    revision: Revision, issuer_id: UUID, role: str, access_expires_at: datetime | None
-) -> Invite:
+def issue_invite(revision: Revision, issuer_id: UUID, values: dict[str, Any]) -> Invite:
+    """Add an invite, and mail it if `values` has an email."""
     now = get_current_time()
     expires_at = now + INVITE_LIFETIME
+    access_expires_at = values.get("access_expires_at")
     invite = Invite(
-        id=uuid4(),
+        id=values["id"],
         household_id=revision.household_id,
         revision=revision.number,
         code=generate_code(),
-        role=role,
+        role=values["role"],
         expires_at=min(expires_at, access_expires_at or expires_at),
         access_expires_at=access_expires_at,
         created_by=issuer_id,
@@ -32,6 +34,8 @@ def issue_invite(
         updated_at=now,
     )
     db.session.add(invite)
+    if recipient := values.get("email"):
+        queue_invite_mail(invite, recipient)
     return invite
 
 

@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from marshmallow import pre_load
+
 from hayloft.api.fields import MAX_LABEL_LENGTH, Choice, Integer, List, Text
 from hayloft.api.schemas import BaseSchema
 
@@ -11,14 +13,26 @@ class WeightGrams(Integer):
         super().__init__(100, 12_000, **kwargs)
 
 
-class Tags(List):
-    def __init__(self) -> None:
-        super().__init__(Text(min_length=1, max_length=40), max_items=50, required=True)
+class Amount(Text):
+    """Free text, such as `2 tbsp`. A JSON number is stored as its text."""
+
+    def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> str:
+        is_number = isinstance(value, int | float) and not isinstance(value, bool)
+        return super()._deserialize(str(value) if is_number else value, *args, **kwargs)
+
+
+class TagFields(BaseSchema):
+    # Required, because this schema also describes responses, which always have the key.
+    tags = List(Text(min_length=1, max_length=40), max_items=50, required=True)
+
+    @pre_load
+    def add_default_tags(self, data: object, **_kwargs: Any) -> object:
+        return {"tags": []} | data if isinstance(data, dict) else data
 
 
 class FeedingDataSchema(BaseSchema):
     food = Text(max_length=MAX_LABEL_LENGTH)
-    amount = Text(max_length=MAX_LABEL_LENGTH)
+    amount = Amount(max_length=MAX_LABEL_LENGTH)
     appetite = Choice(["all", "some", "none"])
 
 
@@ -31,17 +45,15 @@ class LitterDataSchema(BaseSchema):
     fecal_output = Choice(["normal", "small", "few", "none", "soft", "strung", "watery"])
 
 
-class BehaviorDataSchema(BaseSchema):
+class BehaviorDataSchema(TagFields):
     mood = Integer(1, 5, required=True)
-    tags = Tags()
 
 
 class WeightDataSchema(BaseSchema):
     weight_grams = WeightGrams(required=True)
 
 
-class HealthDataSchema(BaseSchema):
-    tags = Tags()
+class HealthDataSchema(TagFields):
     severity = Choice(["mild", "moderate", "severe"], required=True)
 
 

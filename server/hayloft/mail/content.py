@@ -48,7 +48,7 @@ def build_open_app_action(household_id: UUID) -> Action:
     return Action("Open Hayloft", url)
 
 
-def format_instant(instant: datetime, time_zone: str) -> str:
+def format_local_time(instant: datetime, time_zone: str) -> str:
     """Format `instant` as in "Saturday, January 9 at 8:00 AM (Berlin time)"."""
     local = instant.astimezone(ZoneInfo(time_zone))
     clock_time = f"{local:%I:%M %p}".removeprefix("0")

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email import charset
 
 from flask import current_app
@@ -38,3 +39,9 @@ class VerifiedConnection(Connection):
         if mail.username:
             host.login(mail.username, mail.password)
         return host
+
+    def __exit__(self, *_exception_info: object) -> None:
+        """Ignore a failed QUIT. Raising would make the outbox resend an accepted mail."""
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()

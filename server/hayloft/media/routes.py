@@ -5,10 +5,10 @@ from flask import Response, send_file
 from werkzeug.datastructures import FileStorage
 
 from hayloft.accounts.authentication import get_current_user_id, get_user_rate_limit_key
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.api.errors import ApiError
 from hayloft.extensions import db, limiter
 from hayloft.households.access import WRITER_ROLES, require_member
-from hayloft.households.blueprint import create_authenticated_blueprint
 from hayloft.households.service import list_household_summaries
 from hayloft.media.images import decode_image
 from hayloft.media.schemas import (
@@ -26,7 +26,7 @@ blueprint.before_request(allow_image_upload)
 
 
 @blueprint.post("")
-@limiter.limit("120/minute", key_func=get_user_rate_limit_key)
+@limiter.limit("120 per minute", key_func=get_user_rate_limit_key)
 @blueprint.arguments(MediaUploadSchema, location="form", as_kwargs=True)
 @blueprint.arguments(ImageFileSchema, location="files", as_kwargs=True)
 @blueprint.response(201, MediaSchema)

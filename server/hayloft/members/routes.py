@@ -1,10 +1,11 @@
 from typing import Any
 from uuid import UUID
 
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.extensions import db
 from hayloft.households.access import ALL_ROLES, OWNER_ROLES, begin_write, require_owner_or_user
-from hayloft.households.blueprint import HOUSEHOLD_PATH, create_authenticated_blueprint
 from hayloft.households.models import Membership
+from hayloft.households.routes import HOUSEHOLD_PATH
 from hayloft.members.schemas import MemberSchema, MemberUpdateSchema
 from hayloft.members.service import change_member, remove_member
 from hayloft.records.errors import RecordNotFoundError

@@ -1,9 +1,10 @@
 from datetime import datetime
+from typing import ClassVar
 
 from marshmallow import ValidationError, fields
 
 from hayloft.api.fields import Choice, Instant
-from hayloft.api.schemas import BaseSchema
+from hayloft.api.schemas import BaseSchema, BodySchema
 from hayloft.households.models import Role
 from hayloft.records.schemas import SyncedSchema
 
@@ -13,12 +14,24 @@ def validate_access_expiry(role: str, access_expires_at: datetime | None) -> Non
         raise ValidationError("Must be null for an owner.", "accessExpiresAt")
 
 
-class MemberUpdateSchema(BaseSchema):
+class MemberFields(BaseSchema):
     role = Choice(Role)
     access_expires_at = Instant(allow_none=True)
 
 
-class MemberSchema(SyncedSchema, MemberUpdateSchema):
+class MemberSchema(SyncedSchema, MemberFields):
     user_id = fields.UUID()
     display_name = fields.String()
     joined_at = Instant()
+
+
+class MemberUpdateSchema(BodySchema, MemberFields):
+    read_only_keys: ClassVar = {
+        "id",
+        "householdId",
+        "userId",
+        "displayName",
+        "joinedAt",
+        "createdAt",
+        "updatedAt",
+    }

@@ -7,10 +7,10 @@ from marshmallow import fields
 from werkzeug.datastructures import FileStorage
 
 from hayloft.accounts.authentication import get_user_rate_limit_key
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.api.errors import ApiError
 from hayloft.api.schemas import ResponseSchema
 from hayloft.extensions import db, limiter
-from hayloft.households.blueprint import create_authenticated_blueprint
 from hayloft.media.images import decode_image
 from hayloft.media.schemas import ImageFileSchema, allow_image_upload
 from hayloft.ocr.service import recognize_lines
@@ -24,7 +24,7 @@ class OcrResultSchema(ResponseSchema):
 
 
 @blueprint.post("")
-@limiter.limit("20/minute;200/day", key_func=get_user_rate_limit_key)
+@limiter.limit("20 per minute; 200 per day", key_func=get_user_rate_limit_key)
 @blueprint.arguments(ImageFileSchema, location="files", as_kwargs=True)
 @blueprint.response(200, OcrResultSchema)
 @blueprint.errors(429, 503)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from flask import render_template
 
+from hayloft.invites.codes import normalize_code
 from hayloft.pages.blueprint import Page, PageBlueprint, render_message_page
 from hayloft.pages.urls import build_app_url
 
@@ -17,7 +18,7 @@ blueprint = PageBlueprint("app_links", __name__)
 @blueprint.get("/join/<code>")
 def show_invite_link(code: str) -> Page:
     """Show an invite code. Nothing is looked up, so the page does not reveal its validity."""
-    code = code.upper().replace("-", "")
+    code = normalize_code(code)
     if not INVITE_CODE_PATTERN.fullmatch(code):
         description = "Ask for the 8-character invite code, and enter it in Hayloft."
         return render_message_page("This link isn’t complete", description), HTTPStatus.NOT_FOUND

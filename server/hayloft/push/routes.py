@@ -3,10 +3,10 @@ from typing import Any
 from sqlalchemy.dialects.postgresql import insert
 
 from hayloft.accounts.authentication import get_current_identity, get_user_rate_limit_key
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.clock import get_current_time
 from hayloft.extensions import db, limiter
 from hayloft.households.access import WRITER_ROLES, require_member
-from hayloft.households.blueprint import create_authenticated_blueprint
 from hayloft.push.models import PushToken
 from hayloft.push.schemas import PushNotificationSchema, PushRegistrationSchema
 from hayloft.push.tasks import queue_push

@@ -1,10 +1,14 @@
+from typing import ClassVar
+
 from marshmallow import fields
 
 from hayloft.api.fields import Choice, List, Text
-from hayloft.api.schemas import BaseSchema
+from hayloft.api.schemas import BaseSchema, BodySchema
 
 
-class PushRegistrationSchema(BaseSchema):
+class PushRegistrationSchema(BodySchema):
+    read_only_keys: ClassVar = {"userId", "updatedAt"}
+
     token = Text(min_length=1, max_length=200, required=True)
     platform = Choice(["ios", "android", "web"], required=True)
 

@@ -40,7 +40,7 @@ class Collection(Generic[Model]):
     _: KW_ONLY
     parent: Parent | None = None
     writer_roles: frozenset[Role] = WRITER_ROLES
-    # Whether a member whose access has expired can deliver records created before the expiry.
+    # Whether a member whose access has expired can deliver earlier creates and edits.
     has_expiry_grace: bool = False
 
     @property

@@ -6,8 +6,9 @@ from uuid import UUID
 
 from marshmallow import Schema
 
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.api.blueprint import Blueprint
-from hayloft.households.blueprint import HOUSEHOLD_PATH, create_authenticated_blueprint
+from hayloft.households.routes import HOUSEHOLD_PATH
 from hayloft.records import service
 from hayloft.records.collection import Collection, Model
 

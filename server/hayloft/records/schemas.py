@@ -6,10 +6,12 @@ RecordCreateSchema for POST and RecordUpdateSchema for PATCH.
 
 from typing import Any, ClassVar
 
-from marshmallow import fields, pre_load
+from marshmallow import fields
 
 from hayloft.api.fields import Instant
-from hayloft.api.schemas import BaseSchema, ResponseSchema
+from hayloft.api.schemas import BaseSchema, BodySchema, ResponseSchema
+
+SERVER_SET_KEYS = {"householdId", "authorId", "byUserId", "nextDueAt", "active"}
 
 
 class SyncedSchema(ResponseSchema):
@@ -23,17 +25,9 @@ class RecordSchema(SyncedSchema):
     author_id = fields.UUID(allow_none=True)
 
 
-class RecordBodySchema(BaseSchema):
-    """Ignores read-only fields, so that a client can send back a record that it received."""
+class RecordCreateSchema(BodySchema):
+    read_only_keys: ClassVar = SERVER_SET_KEYS
 
-    read_only_keys: ClassVar = {"householdId", "authorId", "byUserId", "nextDueAt", "active"}
-
-    @pre_load
-    def drop_read_only_keys(self, body: dict[str, object], **_kwargs: Any) -> dict[str, object]:
-        return {key: value for key, value in body.items() if key not in self.read_only_keys}
-
-
-class RecordCreateSchema(RecordBodySchema):
     id = fields.UUID(required=True)
     created_at = Instant()
     updated_at = Instant()
@@ -48,7 +42,7 @@ class PartialSchema(BaseSchema):
             field_obj.required = False
 
 
-class RecordUpdateSchema(PartialSchema, RecordBodySchema):
-    read_only_keys: ClassVar = RecordBodySchema.read_only_keys | {"id", "createdAt"}
+class RecordUpdateSchema(PartialSchema, BodySchema):
+    read_only_keys: ClassVar = SERVER_SET_KEYS | {"id", "createdAt"}
 
     updated_at = Instant(required=True)

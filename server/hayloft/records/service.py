@@ -53,10 +53,11 @@ def update_record(
     collection: Collection[Model], household_id: UUID, record_id: UUID, changes: dict[str, Any]
 ) -> Model:
     """Apply `changes` unless the record has a later `updated_at`, and return the winner."""
-    actor, revision = begin_write(household_id, collection.writer_roles)
+    updated_at = cap_at_current_time(changes["updated_at"])
+    queued_at = updated_at if collection.has_expiry_grace else None
+    actor, revision = begin_write(household_id, collection.writer_roles, queued_at)
     record = require_record(collection.model, household_id, record_id)
     require_owner_or_user(actor, record.author_id)
-    updated_at = cap_at_current_time(changes["updated_at"])
     if updated_at < record.updated_at:
         return record
 

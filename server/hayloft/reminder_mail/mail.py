@@ -6,7 +6,7 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from hayloft.households.models import Household
-from hayloft.mail.content import Detail, MailContent, build_open_app_action, format_instant
+from hayloft.mail.content import Detail, MailContent, build_open_app_action, format_local_time
 from hayloft.reminders.models import Reminder
 
 
@@ -53,7 +53,7 @@ def build_checkup_mail(summary: OccurrenceSummary) -> MailContent:
 
 def _list_details(summary: OccurrenceSummary) -> list[Detail]:
     values = {
-        "Due": format_instant(summary.due_at, summary.household.time_zone),
+        "Due": format_local_time(summary.due_at, summary.household.time_zone),
         "Assigned to": summary.assignee_name,
         "Notes": summary.reminder.notes,
     }

@@ -12,6 +12,8 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
+from hayloft.clock import normalize_instant
+
 DAY = timedelta(days=1)
 # The resolution of instants in the app.
 MILLISECOND = timedelta(milliseconds=1)
@@ -40,7 +42,7 @@ class Schedule:
         """The ascending wall-clock times of one day's occurrences."""
         if self.times_of_day and self.kind != "none":
             return sorted({time.fromisoformat(value) for value in self.times_of_day})
-        local_start = _normalize_instant(self.start_at).astimezone(self.time_zone)
+        local_start = normalize_instant(self.start_at).astimezone(self.time_zone)
         return [local_start.time().replace(fold=0)]
 
     def get_local_date(self, instant: datetime) -> date:
@@ -52,9 +54,7 @@ class Schedule:
 
     def list_instants_on(self, local_date: date) -> list[datetime]:
         """Resolve `wall_times` on `local_date`, whether or not the repeat selects that date."""
-        return sorted(
-            {self.get_instant(local_date, value) for value in self.wall_times}
-        )
+        return sorted({self.get_instant(local_date, value) for value in self.wall_times})
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -75,29 +75,23 @@ class OpenOccurrence:
         return self.snooze_until or self.due_at
 
 
-def iterate_occurrences(
-    schedule: Schedule, since: datetime | None = None
-) -> Iterator[datetime]:
+def iterate_occurrences(schedule: Schedule, since: datetime | None = None) -> Iterator[datetime]:
     """Yield the occurrences at or after `since` in ascending order, ignoring `paused`."""
-    start_at = _normalize_instant(schedule.start_at)
+    start_at = normalize_instant(schedule.start_at)
     bounds = [bound for bound in (since, schedule.effective_at) if bound is not None]
     if schedule.kind == "none":
         if all(start_at >= bound for bound in bounds):
             yield start_at
         return
 
-    first_instance = (
-        start_at.astimezone(schedule.time_zone).replace(fold=0).astimezone(UTC)
-    )
+    first_instance = start_at.astimezone(schedule.time_zone).replace(fold=0).astimezone(UTC)
     lower_bound = max([first_instance, *bounds])
     # A DST gap can move an occurrence of the previous date past midnight.
     first_date = max(schedule.start_date, schedule.get_local_date(lower_bound) - DAY)
     for local_date in _iterate_dates(schedule, first_date):
         if schedule.end_date is not None and local_date > schedule.end_date:
             return
-        yield from (
-            due for due in schedule.list_instants_on(local_date) if due >= lower_bound
-        )
+        yield from (due for due in schedule.list_instants_on(local_date) if due >= lower_bound)
 
 
 def iterate_unresolved(
@@ -114,7 +108,7 @@ def iterate_unresolved(
 def find_latest_resolved(events: Sequence[Event]) -> datetime | None:
     """Return the greatest `due_at` of the completed and skipped events."""
     resolved = (event.due_at for event in events if event.action != "snoozed")
-    return max(map(_normalize_instant, resolved), default=None)
+    return max(map(normalize_instant, resolved), default=None)
 
 
 def compute_next_due_at(schedule: Schedule, events: Sequence[Event]) -> datetime | None:
@@ -135,22 +129,11 @@ def list_open_occurrences(
     """List the open occurrences with `since <= remind_at < until`, ordered by `remind_at`."""
     if schedule.paused:
         return []
-    due_times = takewhile(
-        lambda due: due < until, iterate_unresolved(schedule, events, since)
-    )
+    due_times = takewhile(lambda due: due < until, iterate_unresolved(schedule, events, since))
     by_due_at = {due_at: OpenOccurrence(due_at) for due_at in due_times}
-    by_due_at |= {
-        snoozed.due_at: snoozed for snoozed in _list_snoozed(schedule, events)
-    }
+    by_due_at |= {snoozed.due_at: snoozed for snoozed in _list_snoozed(schedule, events)}
     in_range = (item for item in by_due_at.values() if since <= item.remind_at < until)
     return sorted(in_range, key=lambda item: (item.remind_at, item.due_at))
-
-
-def _normalize_instant(instant: datetime) -> datetime:
-    """Convert to UTC and truncate to milliseconds, so that the app can name the same instant."""
-    return instant.astimezone(UTC).replace(
-        microsecond=instant.microsecond // 1000 * 1000
-    )
 
 
 def _iterate_dates(schedule: Schedule, first_date: date) -> Iterator[date]:
@@ -158,24 +141,16 @@ def _iterate_dates(schedule: Schedule, first_date: date) -> Iterator[date]:
     start_date = schedule.start_date
     if schedule.kind in ("monthly", "yearly"):
         step = 12 if schedule.kind == "yearly" else 1
-        elapsed = (
-            (first_date.year - start_date.year) * 12
-            + first_date.month
-            - start_date.month
-        )
+        elapsed = (first_date.year - start_date.year) * 12 + first_date.month - start_date.month
         offsets = count(elapsed - elapsed % step, step)
         return (start_date + relativedelta(months=offset) for offset in offsets)
 
     step = (schedule.n or 1) if schedule.kind == "everyNDays" else 1
     elapsed = (first_date - start_date).days
-    dates = (
-        start_date + offset * DAY for offset in count(elapsed - elapsed % step, step)
-    )
+    dates = (start_date + offset * DAY for offset in count(elapsed - elapsed % step, step))
     if schedule.kind == "weekly":
         weekdays = schedule.weekdays or [start_date.isoweekday()]
-        return (
-            local_date for local_date in dates if local_date.isoweekday() in weekdays
-        )
+        return (local_date for local_date in dates if local_date.isoweekday() in weekdays)
     return dates
 
 
@@ -198,11 +173,7 @@ def _match_occurrence(schedule: Schedule, resolved_at: datetime) -> datetime:
 def _list_snoozed(schedule: Schedule, events: Sequence[Event]) -> list[OpenOccurrence]:
     """List one entry for each snooze of an open occurrence, the newest snooze last."""
     snoozes = sorted(
-        (
-            event.at,
-            _normalize_instant(event.snooze_until),
-            _normalize_instant(event.due_at),
-        )
+        (event.at, normalize_instant(event.snooze_until), normalize_instant(event.due_at))
         for event in events
         if event.action == "snoozed" and event.snooze_until is not None
     )

@@ -3,9 +3,10 @@ from uuid import UUID
 import orjson
 from flask import Response, current_app
 
+from hayloft.accounts.blueprint import create_authenticated_blueprint
 from hayloft.extensions import compress
 from hayloft.households.access import require_member
-from hayloft.households.blueprint import HOUSEHOLD_PATH, create_authenticated_blueprint
+from hayloft.households.routes import HOUSEHOLD_PATH
 from hayloft.sync.pages import build_sync_page
 from hayloft.sync.schemas import SyncPageSchema, SyncQuerySchema
 from hayloft.sync.snapshots import begin_snapshot

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 from sqlalchemy import func, select
 
@@ -7,6 +9,7 @@ from hayloft.extensions import db
 from hayloft.households.models import Household
 from hayloft.mail.models import OutgoingMail
 from hayloft.push.models import PushToken
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import LogEntryFactory
 
 
@@ -33,6 +36,14 @@ def test_deletion_sends_a_confirmation(outsider_client, outsider, services):
         [outsider.email],
         "Your Hayloft account has been deleted",
     )
+
+
+def test_concurrent_deletions_send_one_confirmation(caregiver_client, household, services):
+    delete_account = partial(caregiver_client.delete, "/me")
+
+    send_concurrently(household, delete_account, delete_account)
+
+    assert len(services.mail_transport.messages) == 1
 
 
 def test_deletion_removes_a_household_with_no_other_member(owner_client):

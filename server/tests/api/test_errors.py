@@ -33,9 +33,24 @@ def test_validation_error_names_the_field_and_value(owner_records):
     }
 
 
+@pytest.mark.parametrize(
+    ("key", "fields", "expected_text"),
+    [
+        ("rabbits", {"birthDate": "01/03/2024"}, "YYYY-MM-DD"),
+        ("logs", {"at": "2025-06-01T08:00:00"}, "with an offset"),
+    ],
+)
+def test_date_error_names_the_format(owner_records, key, fields, expected_text):
+    assert expected_text in owner_records.post(key, **fields).json["error"]["message"]
+
+
 @pytest.mark.parametrize("name", MALFORMED_BODIES)
 def test_malformed_json_returns_400(post_body, name):
     assert get_error(post_body(MALFORMED_BODIES[name])) == (400, "bad_request")
+
+
+def test_json_syntax_error_names_its_position(post_body):
+    assert "line 1 column 10" in post_body(b'{"name": Clover}').json["error"]["message"]
 
 
 @pytest.mark.parametrize("body", [b"[]", b"null", b'"text"', b"1"])

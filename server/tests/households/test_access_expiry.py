@@ -93,6 +93,27 @@ def test_grace_period_covers_logs_and_events_created_before_expiry(
     assert sitter_records.post(key, **body).status_code == expected_status
 
 
+@pytest.mark.parametrize(
+    ("key", "updated_at", "expected_status"),
+    [
+        ("logs", EXPIRES_AT - MINUTE, 200),
+        ("logs", EXPIRES_AT, 403),
+        ("vetRecords", EXPIRES_AT - MINUTE, 403),
+    ],
+)
+def test_grace_period_covers_log_edits_made_before_expiry(
+    sitter_records, time_machine, key, updated_at, expected_status
+):
+    record = sitter_records.create(key)
+    time_machine.move_to(EXPIRES_AT + MINUTE)
+
+    response = sitter_records.patch(
+        key, record["id"], notes="Corrected", updatedAt=updated_at.isoformat()
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_replay_in_the_grace_period_succeeds(sitter_records, time_machine):
     log = sitter_records.create("logs")
     time_machine.move_to(EXPIRES_AT)

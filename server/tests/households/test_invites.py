@@ -125,3 +125,13 @@ def test_attempts_are_rate_limited(invite, outsider_client):
 @pytest.mark.parametrize("email", ["sam", "sam@hayloft.test\nBcc: kim@hayloft.test"])
 def test_invalid_email_is_refused(post_invite, email):
     assert list_invalid_fields(post_invite(email=email)) == ["email"]
+
+
+def test_replayed_create_returns_the_stored_invite(post_invite, invite):
+    response = post_invite(id=invite["id"])
+
+    assert (response.status_code, response.json) == (200, invite)
+
+
+def test_id_of_another_households_invite_returns_409(post_invite):
+    assert get_error(post_invite(id=InviteFactory().id)) == (409, "id_conflict")

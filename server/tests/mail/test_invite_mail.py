@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.account_pages import find_link
@@ -30,3 +32,12 @@ def test_invite_mail_states_when_a_sitters_access_ends(create_invite, messages):
     create_invite(accessExpiresAt="2099-01-15T17:00:00Z")
 
     assert "Your access ends: Thursday, January 15 at 6:00 PM" in messages[0].body
+
+
+def test_replayed_invite_is_not_mailed_again(create_invite, messages):
+    invite_id = uuid4()
+    create_invite(id=invite_id)
+
+    create_invite(id=invite_id)
+
+    assert len(messages) == 1

@@ -8,7 +8,7 @@ from bs4 import BeautifulSoup
 
 from hayloft.clock import get_current_time
 from hayloft.extensions import db
-from hayloft.mail.content import MailContent, format_instant
+from hayloft.mail.content import MailContent, format_local_time
 from hayloft.mail.outbox import DEFAULT_LIFETIME, queue_mail
 from hayloft.mail.tasks import retry_pending_mail
 
@@ -80,5 +80,5 @@ def test_markup_stays_text_in_both_parts(messages):
         ("Etc/GMT+5", "Saturday, January 9 at 6:30 PM (UTC-0500 time)"),
     ],
 )
-def test_format_instant_uses_the_household_time_zone(time_zone, expected):
-    assert format_instant(datetime(2027, 1, 9, 23, 30, tzinfo=UTC), time_zone) == expected
+def test_format_local_time_uses_the_household_time_zone(time_zone, expected):
+    assert format_local_time(datetime(2027, 1, 9, 23, 30, tzinfo=UTC), time_zone) == expected

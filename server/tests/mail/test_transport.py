@@ -1,5 +1,7 @@
 import ssl
 import subprocess
+from smtplib import SMTP, SMTPServerDisconnected
+from unittest.mock import patch
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -57,6 +59,15 @@ def test_text_is_delivered_over_starttls(inbox, certificate_path, monkeypatch, t
     send_message(text)
 
     assert inbox.wait_for_text(RECIPIENT, SUBJECT).strip() == text
+
+
+def test_disconnection_after_acceptance_is_not_an_error(inbox, certificate_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    with patch.object(SMTP, "quit", side_effect=SMTPServerDisconnected):
+        send_message("Hello")
+
+    assert inbox.wait_for_text(RECIPIENT, SUBJECT).strip() == "Hello"
 
 
 @pytest.mark.usefixtures("inbox")

@@ -28,6 +28,17 @@ VALID_FIELDS = [
     ("vetRecords", {"attachmentKeys": [str(uuid4()) for _ in range(10)]}),
 ]
 
+# The fields that a client sends, and those of them that are stored in another form.
+NORMALIZED_FIELDS = [
+    ("logs", {"type": "feeding", "data": {"amount": 30}}, {"data": {"amount": "30"}}),
+    ("logs", {"type": "feeding", "data": {"appetite": None}}, {"data": {}}),
+    ("logs", {"type": "behavior", "data": {"mood": 4}}, {"data": {"mood": 4, "tags": []}}),
+    ("logs", {"type": "weight", "data": {"weightGrams": 1750.0}}, {"data": {"weightGrams": 1750}}),
+    ("reminders", {"repeat": {"kind": "daily", "n": None}}, {"repeat": {"kind": "daily"}}),
+    ("vetRecords", {"vitals": {"tempC": None}}, {"vitals": {}}),
+    ("vetRecords", {"medications": [MEDICATION | {"id": None}]}, {"medications": [MEDICATION]}),
+]
+
 INVALID_FIELDS = [
     ("rabbits", {"name": " \u00a0"}, "name"),
     ("rabbits", {"name": "🐰" * 31}, "name"),
@@ -40,6 +51,9 @@ INVALID_FIELDS = [
     ("logs", {"notes": "a" * 5001}, "notes"),
     ("logs", {"note": "A misspelled key"}, "note"),
     ("logs", {"type": "nap"}, "type"),
+    ("logs", {"type": "health", "data": "mild"}, "data"),
+    ("logs", {"type": "feeding", "data": {"amount": True}}, "data.amount"),
+    ("logs", {"type": "weight", "data": {"weightGrams": None}}, "data.weightGrams"),
     ("logs", {"at": "2025-06-01T08:00:00"}, "at"),
     ("logs", {"at": "0001-01-01T00:00:00+14:00"}, "at"),
     ("logs", {"type": "weight", "data": {"weightGrams": 99}}, "data.weightGrams"),
@@ -68,6 +82,13 @@ def test_valid_fields_are_synced_unchanged(owner_records, key, fields):
 
     synced_record = owner_records.list_changes(key)[-1]
     assert {name: synced_record[name] for name in fields} == fields
+
+
+@pytest.mark.parametrize(("key", "fields", "expected_fields"), NORMALIZED_FIELDS)
+def test_equivalent_input_is_stored_in_one_form(owner_records, key, fields, expected_fields):
+    record = owner_records.create(key, **fields)
+
+    assert {name: record[name] for name in expected_fields} == expected_fields
 
 
 @pytest.mark.parametrize(("key", "fields", "expected_path"), INVALID_FIELDS)

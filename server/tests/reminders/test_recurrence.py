@@ -38,19 +38,13 @@ schedules = st.builds(
     kind=st.sampled_from(["daily", "everyNDays", "weekly", "monthly", "yearly"]),
     n=st.integers(1, 45),
     weekdays=st.lists(st.integers(1, 7), min_size=1, unique=True),
-    times_of_day=st.lists(
-        st.times().map(lambda value: value.strftime("%H:%M")), max_size=3
-    ),
+    times_of_day=st.lists(st.times().map(lambda value: value.strftime("%H:%M")), max_size=3),
 )
 
 
 def load_vectors(file_name, required_key="name"):
     vectors = json.loads((FIXTURE_DIRECTORY / file_name).read_text(encoding="utf-8"))
-    return [
-        pytest.param(vector, id=vector["name"])
-        for vector in vectors
-        if required_key in vector
-    ]
+    return [pytest.param(vector, id=vector["name"]) for vector in vectors if required_key in vector]
 
 
 def parse_instant(value):
@@ -113,22 +107,16 @@ def test_next_due_at_matches_vector(vector):
     assert next_due_at == parse_instant(vector["expected"]["nextDueAt"])
 
 
-@pytest.mark.parametrize(
-    "vector", load_vectors("recurrence.json", required_key="range")
-)
+@pytest.mark.parametrize("vector", load_vectors("recurrence.json", required_key="range"))
 def test_open_occurrences_match_vector(vector):
     since, until = (
         parse_instant(vector["range"]["from"]),
         parse_instant(vector["range"]["to"]),
     )
 
-    occurrences = list_open_occurrences(
-        parse_schedule(vector), parse_events(vector), since, until
-    )
+    occurrences = list_open_occurrences(parse_schedule(vector), parse_events(vector), since, until)
 
-    assert [
-        (occurrence.due_at, occurrence.remind_at) for occurrence in occurrences
-    ] == [
+    assert [(occurrence.due_at, occurrence.remind_at) for occurrence in occurrences] == [
         (parse_instant(expected["dueAt"]), parse_instant(expected["remindAt"]))
         for expected in vector["expected"]["openOccurrences"]
     ]
@@ -148,9 +136,7 @@ def test_schedule_change_matches_vector(vector):
 @deterministic
 @given(schedules)
 def test_occurrences_increase_strictly(schedule):
-    assert all(
-        earlier < later for earlier, later in pairwise(list_occurrences(schedule, 40))
-    )
+    assert all(earlier < later for earlier, later in pairwise(list_occurrences(schedule, 40)))
 
 
 @deterministic
@@ -176,9 +162,7 @@ def test_completion_advances_to_the_following_occurrence(schedule, index):
 
 @deterministic
 @given(st.integers(-3, 3), st.integers(0, 3), st.integers(0, 23))
-def test_shifting_all_times_keeps_the_open_dose_count(
-    shift_hours, completed_count, edit_hour
-):
+def test_shifting_all_times_keeps_the_open_dose_count(shift_hours, completed_count, edit_hour):
     previous = Schedule(
         time_zone=ZoneInfo("Europe/Berlin"),
         start_at=parse_instant("2027-01-09T00:00:00+01:00"),
@@ -188,17 +172,10 @@ def test_shifting_all_times_keeps_the_open_dose_count(
     updated = replace(
         previous, times_of_day=[f"{hour + shift_hours:02}:00" for hour in (6, 13, 20)]
     )
-    events = [
-        build_completion(due_at)
-        for due_at in list_occurrences(previous, completed_count)
-    ]
+    events = [build_completion(due_at) for due_at in list_occurrences(previous, completed_count)]
     now = previous.get_instant(previous.start_date, time(edit_hour))
 
-    updated = replace(
-        updated, effective_at=compute_effective_at(previous, updated, events, now)
-    )
+    updated = replace(updated, effective_at=compute_effective_at(previous, updated, events, now))
 
-    open_today = list_open_occurrences(
-        updated, events, updated.start_at, updated.start_at + DAY
-    )
+    open_today = list_open_occurrences(updated, events, updated.start_at, updated.start_at + DAY)
     assert len(open_today) == 3 - completed_count

@@ -4,7 +4,7 @@ from hayloft.accounts.models import User
 from hayloft.extensions import db
 from hayloft.households.models import Household, Role
 from hayloft.invites.models import Invite
-from hayloft.mail.content import Action, Detail, MailContent, format_instant
+from hayloft.mail.content import Action, Detail, MailContent, format_local_time
 from hayloft.mail.outbox import queue_mail
 from hayloft.pages.urls import build_public_url
 
@@ -15,7 +15,7 @@ ROLE_DESCRIPTIONS: dict[str, str] = {
 }
 
 
-def send_invite_mail(invite: Invite, recipient: str) -> None:
+def queue_invite_mail(invite: Invite, recipient: str) -> None:
     """Mail `invite` to `recipient` after the commit."""
     household = db.session.get_one(Household, invite.household_id)
     issuer = db.session.get_one(User, invite.created_by)
@@ -23,9 +23,9 @@ def send_invite_mail(invite: Invite, recipient: str) -> None:
 
 
 def build_invite_mail(invite: Invite, household: Household, issuer_name: str) -> MailContent:
-    details = [Detail("Use it by", format_instant(invite.expires_at, household.time_zone))]
+    details = [Detail("Use it by", format_local_time(invite.expires_at, household.time_zone))]
     if invite.access_expires_at:
-        access_end = format_instant(invite.access_expires_at, household.time_zone)
+        access_end = format_local_time(invite.access_expires_at, household.time_zone)
         details.append(Detail("Your access ends", access_end))
     url = build_public_url("app_links.show_invite_link", code=invite.code)
     return MailContent(

@@ -1,9 +1,7 @@
-"""The blueprint factory for household routes."""
+"""The blueprint factory for routes that require a session token."""
 
 from hayloft.accounts.authentication import require_authentication
 from hayloft.api.blueprint import Blueprint
-
-HOUSEHOLD_PATH = "/households/<uuid:household_id>"
 
 
 def create_authenticated_blueprint(name: str, url_prefix: str) -> Blueprint:
