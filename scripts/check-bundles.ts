@@ -14,9 +14,11 @@ function listBundledSources(platform: string): string[] {
     );
 }
 
-// The Hermes compiler has no Linux build for Arm, so the bundles stay JavaScript.
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeOption =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 execSync(
-  `expo export --platform ios --platform android --source-maps --no-bytecode --output-dir ${OUTPUT_DIRECTORY}`,
+  `expo export --platform ios --platform android --source-maps ${bytecodeOption} --output-dir ${OUTPUT_DIRECTORY}`,
   {
     stdio: 'inherit',
     env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.hayloft.test' },
