@@ -18,7 +18,9 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
       hideSplashScreen();
       return;
     }
-    Promise.all([loadAsync(FONT_ASSETS), services.session.restoreSession()]).then(
+    // Text falls back to the system font, so a font failure does not block the launch.
+    const fontsLoaded = loadAsync(FONT_ASSETS).catch(console.warn);
+    Promise.all([fontsLoaded, services.session.restoreSession()]).then(
       () => setStatus('ready'),
       (error: unknown) => {
         console.error('Startup failed', error);
