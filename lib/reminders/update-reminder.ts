@@ -6,6 +6,7 @@ import type { ReminderContext } from '@/lib/reminders/occurrence-actions';
 import { loadReminderState, type ReminderState } from '@/lib/reminders/reminder-state';
 import { parseSchedule } from '@/lib/reminders/schedule';
 import { computeEffectiveAt } from '@/lib/reminders/schedule-change';
+import { includeWholeSchedule } from '@/lib/reminders/schedule-fields';
 
 export type ReminderChanges = Partial<Pick<Reminder, keyof UpdateBodies['reminders']>>;
 
@@ -32,7 +33,10 @@ export async function updateReminder(
   original: Reminder,
   fields: ReminderChanges,
 ): Promise<void> {
-  const changes: ReminderChanges = pickBy(fields, (value, key) => !isEqual(value, original[key]));
+  const changes: ReminderChanges = includeWholeSchedule(
+    original,
+    pickBy(fields, (value, key) => !isEqual(value, original[key])),
+  );
   const state = await loadReminderState(syncEngine, household, original.id);
   if (state) {
     changes.scheduleEffectiveAt = applyReminderChanges(

@@ -1,5 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
-import { buildLog, buildRabbit, HOUSEHOLD_ID, USER_ID } from '@/dev/testing/factories';
+import {
+  buildLog,
+  buildRabbit,
+  buildReminder,
+  HOUSEHOLD_ID,
+  USER_ID,
+} from '@/dev/testing/factories';
 import { createOfflineHarness, createSyncHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
 
 describe('createRecord', () => {
@@ -167,4 +173,15 @@ describe('updateRecord', () => {
       { notes: 'Timothy', data: { level: 'low' }, isPending: true },
     ]);
   });
+});
+
+it('sends the repeat rule with a changed startAt, so that two schedule edits never merge', async () => {
+  const reminder = buildReminder();
+  const { engine } = await createOfflineHarness({ reminders: [reminder] });
+
+  await engine.updateRecord(HOUSEHOLD_ID, 'reminders', reminder, {
+    startAt: '2027-01-09T08:00:00.000Z',
+  });
+
+  expect(engine.listPendingWrites()).toMatchObject([{ body: { repeat: reminder.repeat } }]);
 });

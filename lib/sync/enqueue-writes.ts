@@ -1,6 +1,8 @@
 import { omit, pickBy } from 'es-toolkit';
 
 import type { RecordOf, WritableCollection } from '@/lib/api/collections';
+import type { Reminder } from '@/lib/api/types';
+import { includeWholeSchedule } from '@/lib/reminders/schedule-fields';
 import {
   buildCreatedRecord,
   type Fields,
@@ -68,7 +70,9 @@ export async function enqueueUpdate<Name extends WritableCollection>(
     return { ...record, isPending: pendingVersions.length > 0 };
 
   const body = {
-    ...changedFields,
+    ...(target.collection === 'reminders'
+      ? includeWholeSchedule(record as Reminder, changedFields)
+      : changedFields),
     updatedAt: computeUpdatedAt(replica, [record, ...pendingVersions]),
   };
   const updatedRecord = { ...record, ...body, isPending: true };
