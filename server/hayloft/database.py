@@ -3,11 +3,16 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, bindparam, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from hayloft.clock import get_current_time
+
 JsonObject = dict[str, Any]
+
+# Reads the clock at each execution, so that a statement that uses it can be built once.
+CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
 
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",

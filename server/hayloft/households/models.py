@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship,
 
 from hayloft.accounts.models import User
 from hayloft.clock import get_current_time
-from hayloft.database import Base
+from hayloft.database import CURRENT_TIME, Base
 
 
 class Role(StrEnum):
@@ -69,4 +69,4 @@ class Membership(Base):
     @classmethod
     def has_access(cls) -> ColumnElement[bool]:
         """Return the SQL condition that selects the memberships whose access has not expired."""
-        return or_(cls.access_expires_at.is_(None), cls.access_expires_at > get_current_time())
+        return or_(cls.access_expires_at.is_(None), cls.access_expires_at > CURRENT_TIME)

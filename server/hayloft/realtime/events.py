@@ -10,13 +10,19 @@ from functools import partial
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 
 from hayloft.accounts.models import UserSession
-from hayloft.clock import get_current_time
+from hayloft.database import CURRENT_TIME
 from hayloft.extensions import db
 from hayloft.households.models import Membership
 from hayloft.jobs.after_commit import run_after_commit
+
+SELECT_LIVE_SESSIONS = select(UserSession.id).where(UserSession.expires_at > CURRENT_TIME)
+# Built once, because every write executes it.
+SELECT_MEMBER_SESSIONS = SELECT_LIVE_SESSIONS.join(
+    Membership, Membership.user_id == UserSession.user_id
+).where(Membership.household_id == bindparam("household_id"), Membership.has_access())
 
 
 def publish_revision(household_id: UUID, revision: int) -> None:
@@ -29,15 +35,6 @@ def publish_access_ended(household_id: UUID, user_id: UUID) -> None:
     run_after_commit(partial(_emit_access_ended, household_id, user_id))
 
 
-def select_member_sessions(household_id: UUID) -> Select[UUID]:
-    """Select the ids of the live sessions whose users have access to the household."""
-    return (
-        _select_live_sessions()
-        .join(Membership, Membership.user_id == UserSession.user_id)
-        .where(Membership.household_id == household_id, Membership.has_access())
-    )
-
-
 def emit_event(name: str, payload: Mapping[str, object], session_ids: Iterable[UUID]) -> None:
     # Socket.IO treats an empty list of rooms as a broadcast to every socket.
     if rooms := [str(session_id) for session_id in session_ids]:
@@ -45,14 +42,10 @@ def emit_event(name: str, payload: Mapping[str, object], session_ids: Iterable[U
 
 
 def _emit_revision(household_id: UUID, revision: int) -> None:
-    payload = {"householdId": str(household_id), "revision": revision}
-    emit_event("revision", payload, db.session.scalars(select_member_sessions(household_id)))
+    session_ids = db.session.scalars(SELECT_MEMBER_SESSIONS, {"household_id": household_id})
+    emit_event("revision", {"householdId": str(household_id), "revision": revision}, session_ids)
 
 
 def _emit_access_ended(household_id: UUID, user_id: UUID) -> None:
-    session_ids = db.session.scalars(_select_live_sessions().where(UserSession.user_id == user_id))
+    session_ids = db.session.scalars(SELECT_LIVE_SESSIONS.where(UserSession.user_id == user_id))
     emit_event("accessEnded", {"householdId": str(household_id)}, session_ids)
-
-
-def _select_live_sessions() -> Select[UUID]:
-    return select(UserSession.id).where(UserSession.expires_at > get_current_time())
