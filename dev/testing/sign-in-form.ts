@@ -18,7 +18,7 @@ export async function submitSignInForm(
     code_challenge_method: 'S256',
   });
   const page = await fetch(`${baseUrl}${path}?${query}`);
-  const [, csrfToken] = /name="csrf_token"[^>]*value="([^"]+)"/.exec(await page.text());
+  const [, csrfToken = ''] = /name="csrf_token"[^>]*value="([^"]+)"/.exec(await page.text()) ?? [];
   const cookies = page.headers.getSetCookie().map((cookie) => cookie.split(';')[0]);
   const redirect = await fetch(page.url, {
     method: 'POST',
@@ -30,7 +30,7 @@ export async function submitSignInForm(
   const session = await createApiClient({ baseUrl, getToken: () => null }).createSession({
     ...CLIENT,
     grant_type: 'authorization_code',
-    code: new URL(redirect.headers.get('Location')).searchParams.get('code'),
+    code: new URL(redirect.headers.get('Location')!).searchParams.get('code')!,
     code_verifier: codeVerifier,
   });
   return session.access_token;

@@ -18,7 +18,10 @@ export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-async function authenticateUser(path: string, fields: Record<string, string>): Promise<TestUser> {
+async function authenticateUser(
+  path: string,
+  fields: { email: string; password: string; display_name?: string },
+): Promise<TestUser> {
   const token = await submitSignInForm(API_URL, path, fields);
   const apiClient = createApiClient({ baseUrl: API_URL, getToken: () => token });
   return { userId: (await apiClient.getAccount()).id, email: fields.email, token, apiClient };

@@ -10,7 +10,7 @@ EDITABLE_KEYS = [collection.key for collection in COLLECTIONS if collection.upda
 
 PAST = "2025-06-01T06:00:00.000Z"
 
-REQUIRED_FIELDS = {
+REQUIRED_FIELDS: dict[str, dict[str, object]] = {
     "rabbits": {"name": "Clover"},
     "logs": {"type": "hay", "at": PAST, "data": {"level": "refilled"}},
     "reminders": {
