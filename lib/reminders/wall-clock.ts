@@ -1,8 +1,6 @@
-import { memoize } from 'es-toolkit';
-import { IANAZone } from 'luxon';
-
-import { DAY_MS, MINUTE_MS } from '@/constants/durations';
+import { DAY_MS } from '@/constants/durations';
 import { type CalendarDate, toIsoString } from '@/lib/time/calendar';
+import { fromLocalTime, toLocalTime } from '@/lib/time/local-time';
 
 /** A calendar date as days since 1970-01-01, so that date arithmetic is integer arithmetic. */
 export type EpochDay = number;
@@ -16,37 +14,14 @@ export interface WallClock {
   timeMs: number;
 }
 
-function readOffsetMs(instant: number, timeZone: string): number {
-  return IANAZone.create(timeZone).offset(instant) * MINUTE_MS;
-}
-
-// Luxon calls Intl for every offset, which is slow on Hermes, so one offset per UTC day is cached.
-const getDailyOffsetReader = memoize((timeZone: string) =>
-  memoize((utcDay: EpochDay) => readOffsetMs(utcDay * DAY_MS, timeZone)),
-);
-
-function getOffsetMs(instant: number, timeZone: string): number {
-  const readDailyOffsetMs = getDailyOffsetReader(timeZone);
-  const utcDay = Math.floor(instant / DAY_MS);
-  const hasTransition = readDailyOffsetMs(utcDay) !== readDailyOffsetMs(utcDay + 1);
-  return hasTransition ? readOffsetMs(instant, timeZone) : readDailyOffsetMs(utcDay);
-}
-
 export function toWallClock(instant: number, timeZone: string): WallClock {
-  const localMs = instant + getOffsetMs(instant, timeZone);
+  const localMs = toLocalTime(instant, timeZone);
   const day = Math.floor(localMs / DAY_MS);
   return { day, timeMs: localMs - day * DAY_MS };
 }
 
-/** A time that DST skips moves forward by the gap. A repeated time takes its first instance. */
 export function toInstant({ day, timeMs }: WallClock, timeZone: string): number {
-  const localMs = day * DAY_MS + timeMs;
-  const offsetBeforeMs = getOffsetMs(localMs - DAY_MS, timeZone);
-  const offsetAfterMs = getOffsetMs(localMs + DAY_MS, timeZone);
-  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
-    (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
-  );
-  return localMs - (validOffsetMs ?? offsetBeforeMs);
+  return fromLocalTime(day * DAY_MS + timeMs, timeZone);
 }
 
 export function combineDateAndTime(date: CalendarDate, time: TimeOfDay, timeZone: string): number {

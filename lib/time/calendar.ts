@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
-
 import { DAY_MS } from '@/constants/durations';
+import { fromLocalTime, toLocalTime } from '@/lib/time/local-time';
 
 /** A `YYYY-MM-DD` string. It has no time zone and sorts chronologically. */
 export type CalendarDate = string;
@@ -16,11 +15,11 @@ export function toIsoString(instant: number): string {
 }
 
 export function toCalendarDate(instant: number, timeZone: string): CalendarDate {
-  const date = DateTime.fromMillis(instant, { zone: timeZone }).toISODate();
-  if (date === null) {
+  const localMs = toLocalTime(instant, timeZone);
+  if (Number.isNaN(localMs)) {
     throw new RangeError(`Cannot convert instant ${instant} in timeZone ${timeZone}`);
   }
-  return date;
+  return toIsoString(localMs).slice(0, 10);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -33,7 +32,7 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 }
 
 export function getDayStart(date: CalendarDate, timeZone: string): number {
-  return DateTime.fromISO(date, { zone: timeZone }).toMillis();
+  return fromLocalTime(Date.parse(date), timeZone);
 }
 
 export function getDayRange(date: CalendarDate, timeZone: string): TimeRange {
