@@ -26,8 +26,7 @@ export function TodayScreen(): ReactElement {
   const textContext = useReminderTextContext();
   const { formatter, now } = textContext;
   const today = toCalendarDate(now, formatter.timeZone);
-  const day = getDayRange(today, formatter.timeZone);
-  const query = useAgenda(day, now);
+  const query = useAgenda(today, now);
   const refreshProps = usePullToRefresh(syncEngine.syncAll);
   const listRef = useRef<FlatList<AgendaGroup>>(null);
   useScrollToTop(listRef);
@@ -39,7 +38,11 @@ export function TodayScreen(): ReactElement {
       accessory={<SyncStatusIndicator />}
     >
       {query.data?.hasReminders && (
-        <DailyProgressChart items={query.data.progressItems} day={day} now={now} />
+        <DailyProgressChart
+          items={query.data.progressItems}
+          day={getDayRange(today, formatter.timeZone)}
+          now={now}
+        />
       )}
     </TabHeader>
   );

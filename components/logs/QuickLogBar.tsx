@@ -1,6 +1,6 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LogTypeBar } from '@/components/logs/LogTypeBar';
@@ -11,16 +11,24 @@ import type { TabParamList } from '@/hooks/navigation/routes';
 import { useRabbits } from '@/hooks/rabbits/useRabbits';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { usePermissions } from '@/hooks/usePermissions';
+import type { LogType } from '@/lib/api/types';
 
-/** Today's log buttons. The route's `logType` holds the open sheet, so a link can open it too. */
+/** Today's log buttons. A link opens the sheet through the route's `logType`. */
 export function QuickLogBar(): ReactElement | null {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Today'>>();
   const { params } = useRoute<RouteProp<TabParamList, 'Today'>>();
   const { colors } = useAppTheme();
   const { canCreate } = usePermissions();
   const { activeRabbits } = useRabbits();
-  const openType = LOG_TYPES.find((type) => type === params?.logType);
+  // Not a route param, because changing one renders every navigator and all of Today.
+  const [pressedType, setPressedType] = useState<LogType>();
+  const openType = pressedType ?? LOG_TYPES.find((type) => type === params?.logType);
   if (!canCreate('logs') || activeRabbits.length === 0) return null;
+
+  function closeSheet(): void {
+    setPressedType(undefined);
+    if (params?.logType) navigation.setParams({ logType: undefined });
+  }
 
   return (
     <BottomBar
@@ -29,13 +37,9 @@ export function QuickLogBar(): ReactElement | null {
         { backgroundColor: colors.background, boxShadow: `0 -6px 10px -8px ${colors.insetShadow}` },
       ]}
     >
-      <LogTypeBar onSelect={(logType) => navigation.setParams({ logType })} />
+      <LogTypeBar onSelect={setPressedType} />
       {openType && (
-        <QuickLogSheet
-          rabbits={activeRabbits}
-          initialType={openType}
-          onClose={() => navigation.setParams({ logType: undefined })}
-        />
+        <QuickLogSheet rabbits={activeRabbits} initialType={openType} onClose={closeSheet} />
       )}
     </BottomBar>
   );

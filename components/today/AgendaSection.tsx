@@ -6,7 +6,12 @@ import { RabbitGroupHeader, SharedGroupHeader } from '@/components/today/RabbitG
 import { ResolvedRow } from '@/components/today/ResolvedRow';
 import { Section } from '@/components/ui/Section';
 import { getRabbitAccentColor } from '@/lib/rabbits/rabbit-appearance';
-import { type AgendaGroup, getItemKey, isResolvedItem } from '@/lib/reminders/agenda';
+import {
+  type AgendaGroup,
+  type AgendaItem,
+  getItemKey,
+  isResolvedItem,
+} from '@/lib/reminders/agenda';
 import { formatRabbitNames, type ReminderTextContext } from '@/lib/reminders/due-text';
 
 interface AgendaSectionProps {
@@ -14,11 +19,7 @@ interface AgendaSectionProps {
   textContext: ReminderTextContext;
 }
 
-// Every event rebuilds all groups, so only a deep comparison limits rendering to the changed one.
-export const AgendaSection = memo(function AgendaSection({
-  group,
-  textContext,
-}: AgendaSectionProps): ReactElement {
+export function AgendaSection({ group, textContext }: AgendaSectionProps): ReactElement {
   const { rabbits, items } = group;
   const rabbit = rabbits.length === 1 ? rabbits[0] : undefined;
   return (
@@ -31,13 +32,23 @@ export const AgendaSection = memo(function AgendaSection({
       ) : (
         <SharedGroupHeader rabbits={rabbits} />
       )}
-      {items.map((item) =>
-        isResolvedItem(item) ? (
-          <ResolvedRow key={getItemKey(item)} item={item} textContext={textContext} />
-        ) : (
-          <DueRow key={getItemKey(item)} item={item} textContext={textContext} />
-        ),
-      )}
+      {items.map((item) => (
+        <AgendaRow key={getItemKey(item)} item={item} textContext={textContext} />
+      ))}
     </Section>
+  );
+}
+
+interface AgendaRowProps {
+  item: AgendaItem;
+  textContext: ReminderTextContext;
+}
+
+// Every event rebuilds all items, so only a deep comparison limits rendering to the changed one.
+const AgendaRow = memo(function AgendaRow({ item, textContext }: AgendaRowProps): ReactElement {
+  return isResolvedItem(item) ? (
+    <ResolvedRow item={item} textContext={textContext} />
+  ) : (
+    <DueRow item={item} textContext={textContext} />
   );
 }, isEqual);

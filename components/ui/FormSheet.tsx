@@ -25,15 +25,10 @@ export function FormSheet<Input extends FieldValues, Output>({
   onClose,
   hasUnsavedChanges,
   children,
-  ...submitOptions
+  form,
+  onSubmit,
 }: FormSheetProps<Input, Output>): ReactElement {
-  const { form } = submitOptions;
-  const { isDirty } = useFormState({ control: form.control });
-  const { submitForm, isSubmitting, submitCount, errorMessage } = useFormSubmit(
-    submitOptions,
-    onClose,
-  );
-
+  const { isDirty, submitCount } = useFormState({ control: form.control });
   return (
     <Sheet
       title={title}
@@ -41,15 +36,35 @@ export function FormSheet<Input extends FieldValues, Output>({
       hasUnsavedChanges={hasUnsavedChanges ?? isDirty}
       submitCount={submitCount}
       footer={
-        <>
-          {errorMessage !== undefined && (
-            <Banner isInset tone="error" title="Not saved" message={errorMessage} />
-          )}
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-        </>
+        <SubmitFooter form={form} label={submitLabel} onSubmit={onSubmit} onSaved={onClose} />
       }
     >
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
+  );
+}
+
+interface SubmitFooterProps<Input extends FieldValues, Output> extends FormSubmitOptions<
+  Input,
+  Output
+> {
+  label: string;
+  onSaved: () => void;
+}
+
+/** Owns the submit state, so that a press of Save does not render the whole sheet. */
+function SubmitFooter<Input extends FieldValues, Output>({
+  label,
+  onSaved,
+  ...submitOptions
+}: SubmitFooterProps<Input, Output>): ReactElement {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(submitOptions, onSaved);
+  return (
+    <>
+      {errorMessage !== undefined && (
+        <Banner isInset tone="error" title="Not saved" message={errorMessage} />
+      )}
+      <Button label={label} isLoading={isSubmitting} onPress={submitForm} />
+    </>
   );
 }

@@ -35,14 +35,17 @@ export function ListRow({
   onPress,
   actions,
   hasDivider = true,
-  trailing = onPress && !actions && <Icon name="chevron-forward" size={18} />,
+  trailing,
   role,
   'aria-label': accessibleLabel,
   'aria-checked': isChecked,
   ...contentProps
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
-  const content = <ListRowContent {...contentProps} trailing={trailing} />;
+  const chevron = onPress && !actions && <Icon name="chevron-forward" size={18} />;
+  const content = (
+    <ListRowContent {...contentProps} trailing={trailing === undefined ? chevron : trailing} />
+  );
   const contentStyle = [styles.content, Boolean(actions) && styles.contentBeforeActions];
 
   return (
