@@ -2,14 +2,16 @@
 
 from collections.abc import Iterator
 from contextlib import suppress
+from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import orjson
 
+from hayloft.clock import format_instant
 from hayloft.export.csv_files import generate_csv
 from hayloft.export.names import load_names_by_id
-from hayloft.export.tables import Query, build_table_queries, read_batches
+from hayloft.export.tables import Query, Row, build_table_queries, read_batches
 from hayloft.export.zip_stream import ZipEntry
 from hayloft.extensions import db
 from hayloft.media.references import list_referenced_keys
@@ -42,7 +44,14 @@ def _generate_json(queries: dict[str, Query]) -> Iterator[bytes]:
     for table_index, (name, query) in enumerate(queries.items()):
         yield (b",\n" if table_index else b"\n") + orjson.dumps(name) + b": ["
         for batch_index, batch in enumerate(read_batches(query)):
-            lines = (orjson.dumps(row, option=orjson.OPT_UTC_Z) for row in batch)
-            yield (b",\n" if batch_index else b"\n") + b",\n".join(lines)
+            yield (b",\n" if batch_index else b"\n") + b",\n".join(map(_encode_row, batch))
         yield b"\n]"
     yield b"\n}\n"
+
+
+def _encode_row(row: Row) -> bytes:
+    """Encode `row` with its instants in the format of the API."""
+    instants = {
+        name: format_instant(value) for name, value in row.items() if isinstance(value, datetime)
+    }
+    return orjson.dumps(row | instants)
