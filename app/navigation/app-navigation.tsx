@@ -9,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { LinkHandler } from '@/app/navigation/link-handler';
 import { RootNavigator } from '@/app/navigation/root-navigator';
 import { SystemBars } from '@/app/root/system-bars';
+import { RemovedHouseholdToast } from '@/components/household/RemovedHouseholdToast';
 import { RejectionToasts } from '@/components/sync/RejectionToasts';
 import { UiProvider } from '@/components/ui/UiProvider';
 import { useColorSchemePreference } from '@/hooks/useColorSchemePreference';
@@ -31,6 +32,7 @@ export function AppNavigation({ initialState }: AppNavigationProps): ReactElemen
         <SystemBars />
         <RootNavigator />
         <RejectionToasts />
+        <RemovedHouseholdToast />
         {isReady && <LinkHandler />}
       </UiProvider>
     </NavigationContainer>

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildRabbit, HOUSEHOLD_ID, USER_ID } from '@/dev/testing/factories';
+import { buildRabbit, HOUSEHOLD_ID, OTHER_USER_ID, USER_ID } from '@/dev/testing/factories';
 import { chooseOption, fillField, pressButton } from '@/dev/testing/interactions';
-import { renderScreen } from '@/dev/testing/render-screen';
+import { renderScreen, waitForSync } from '@/dev/testing/render-screen';
 
 it.each(['caregiver', 'viewer'])('shows a %s no owner controls', async (role) => {
   await renderScreen('Household', { role });
@@ -33,6 +33,15 @@ it('returns a viewer who leaves to Create or Join', async () => {
   await pressButton('Leave');
 
   expect(await screen.findByText('Start a household')).toBeOnTheScreen();
+});
+
+it('tells a removed member that their access has ended', async () => {
+  const app = await renderScreen('Household', { role: 'viewer' });
+  await app.server.createClient(OTHER_USER_ID).removeMember(HOUSEHOLD_ID, USER_ID);
+
+  await waitForSync(app);
+
+  expect(await screen.findByText('Your access to Burrow has ended')).toBeOnTheScreen();
 });
 
 it('offers deletion to a sole member who tries to leave', async () => {

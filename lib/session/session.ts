@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit';
+import { differenceBy, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/api-client';
@@ -8,7 +8,7 @@ import type { MediaManager } from '@/lib/media/types';
 import type { AuthorizationService } from '@/lib/services/authorization-service';
 import type { Credentials, CredentialService } from '@/lib/services/credential-service';
 import type { PreferencesStore } from '@/lib/session/preferences';
-import type { SyncEngine } from '@/lib/sync/types';
+import type { SyncEngine, SyncState } from '@/lib/sync/types';
 
 export interface SessionState {
   /** False until `restoreSession` has read the stored credentials. */
@@ -16,6 +16,8 @@ export interface SessionState {
   credentials: Credentials | null;
   /** The household that the screens and the widget show. */
   household: HouseholdSummary | null;
+  /** Households that left the account and that the user has not been told about. */
+  removedHouseholdNames: string[];
 }
 
 export interface Session {
@@ -43,6 +45,7 @@ export function createSessionStore(): StoreApi<SessionState> {
     isRestored: false,
     credentials: null,
     household: null,
+    removedHouseholdNames: [],
   }));
 }
 
@@ -65,6 +68,13 @@ export function createSession(dependencies: SessionDependencies): Session {
       preferences.getState().selectedHouseholdId,
     );
     if (household !== store.getState().household) store.setState({ household });
+  }
+
+  function recordRemovedHouseholds({ account }: SyncState, { account: previous }: SyncState): void {
+    if (!account || account.id !== previous?.id) return;
+    const removed = differenceBy(previous.households, account.households, ({ id }) => id);
+    if (removed.length > 0)
+      store.setState({ removedHouseholdNames: removed.map(({ name }) => name) });
   }
 
   async function restoreSession(): Promise<void> {
@@ -111,6 +121,7 @@ export function createSession(dependencies: SessionDependencies): Session {
   }
 
   syncEngine.store.subscribe(updateCurrentHousehold);
+  syncEngine.store.subscribe(recordRemovedHouseholds);
   preferences.subscribe(updateCurrentHousehold);
 
   return {
