@@ -27,6 +27,12 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@/' },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      // React Navigation's global route types and Playwright's fixtures require these forms.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/order': [
         'error',
         {

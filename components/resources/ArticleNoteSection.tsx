@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ValidationError } from 'yup';
 
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
@@ -8,7 +9,6 @@ import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/lib/api/describe-error';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { buildOptionalTextSchema } from '@/lib/validation/text-schemas';
-import { ValidationError } from 'yup';
 
 const noteSchema = buildOptionalTextSchema(LIMITS.ArticleNote.text.maxLength);
 

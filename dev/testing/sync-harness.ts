@@ -22,7 +22,7 @@ import { buildCreateBody } from '@/lib/sync/missing-records';
 import { createSyncEngine } from '@/lib/sync/sync-engine';
 import { toIsoString } from '@/lib/time/calendar';
 
-export function formatTimeAgo(durationMs: number): string {
+export function buildPastTimestamp(durationMs: number): string {
   return toIsoString(DEFAULT_NOW - durationMs);
 }
 

@@ -11,7 +11,7 @@ import {
   buildVetRecord,
   HOUSEHOLD_ID,
 } from '@/dev/testing/factories';
-import { createOfflineHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
+import { createOfflineHarness, buildPastTimestamp } from '@/dev/testing/sync-harness';
 
 const MAX_VALUE_BYTES = 250_000;
 
@@ -24,7 +24,7 @@ describe('value size', () => {
       rabbitId: rabbitIds[index % 20],
       type: types[index % 7],
       data: { tags: [] },
-      at: formatTimeAgo((index * DAY_MS) / 200),
+      at: buildPastTimestamp((index * DAY_MS) / 200),
     });
   }
 
@@ -52,7 +52,7 @@ describe('storage access with a history of more than 100 partitions', () => {
   let harness;
 
   function buildHistoryLog(index) {
-    const at = formatTimeAgo(index * HOUR_MS);
+    const at = buildPastTimestamp(index * HOUR_MS);
     if (index % 500 === 1) return buildLog({ at, type: 'feeding', data: { appetite: 'none' } });
     if (index % 100 === 0) return buildLog({ at, type: 'weight', data: { weightGrams: 1750 } });
     return buildLog({ at, rabbitId: `rabbit-${Math.floor(index / 1000)}` });
@@ -61,7 +61,7 @@ describe('storage access with a history of more than 100 partitions', () => {
   function buildHistoryEvent(index) {
     return buildReminderEvent({
       reminderId: `course-${Math.floor(index / 100)}`,
-      dueAt: formatTimeAgo(index * 4 * HOUR_MS),
+      dueAt: buildPastTimestamp(index * 4 * HOUR_MS),
     });
   }
 

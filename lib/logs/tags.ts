@@ -1,6 +1,6 @@
-import { SYMPTOM_ALIASES } from '@/constants/symptom-tags';
 import { uniqBy } from 'es-toolkit';
 
+import { SYMPTOM_ALIASES } from '@/constants/symptom-tags';
 import { normalizeSearchText } from '@/lib/format/search';
 import { describeTag } from '@/lib/logs/describe-log';
 

@@ -5,7 +5,6 @@ import {
   HOUSEHOLD_ID,
   OTHER_USER_ID,
   REMINDER_ID,
-  USER_ID,
 } from '@/dev/testing/factories';
 import { arrangePartialDownload } from '@/dev/testing/partial-download';
 import { buildReminderRecords, createReminderContext } from '@/dev/testing/reminder-context';

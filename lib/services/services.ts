@@ -9,21 +9,21 @@ import {
   type NotificationReconciler,
 } from '@/lib/notifications/notification-reconciler';
 import { startPushSender } from '@/lib/push/push-sender';
+import type { AuthorizationService } from '@/lib/services/authorization-service';
+import type { CredentialService } from '@/lib/services/credential-service';
 import type { ImageCompressionService } from '@/lib/services/image-compression-service';
 import type { ImagePickerService } from '@/lib/services/image-picker-service';
+import type { KeyValueStorage } from '@/lib/services/key-value-storage';
+import type { LifecycleService } from '@/lib/services/lifecycle-service';
+import type { LocaleService } from '@/lib/services/locale-service';
 import type { MediaFileService } from '@/lib/services/media-file-service';
 import type { NotificationService } from '@/lib/services/notification-service';
 import type { OcrService } from '@/lib/services/ocr-service';
 import type { PushService } from '@/lib/services/push-service';
+import type { RealtimeService } from '@/lib/services/realtime-service';
 import type { SharingService } from '@/lib/services/sharing-service';
 import type { ShortcutService } from '@/lib/services/shortcut-service';
 import type { WidgetService } from '@/lib/services/widget-service';
-import type { AuthorizationService } from '@/lib/services/authorization-service';
-import type { CredentialService } from '@/lib/services/credential-service';
-import type { KeyValueStorage } from '@/lib/services/key-value-storage';
-import type { LifecycleService } from '@/lib/services/lifecycle-service';
-import type { LocaleService } from '@/lib/services/locale-service';
-import type { RealtimeService } from '@/lib/services/realtime-service';
 import { createPreferencesStore, type PreferencesStore } from '@/lib/session/preferences';
 import { createSession, createSessionStore, type Session } from '@/lib/session/session';
 import { createSyncEngine } from '@/lib/sync/sync-engine';

@@ -6,7 +6,11 @@ import {
   HOUSEHOLD_ID,
   USER_ID,
 } from '@/dev/testing/factories';
-import { createOfflineHarness, createSyncHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
+import {
+  createOfflineHarness,
+  createSyncHarness,
+  buildPastTimestamp,
+} from '@/dev/testing/sync-harness';
 
 describe('createRecord', () => {
   it('shows an offline log as pending', async () => {
@@ -50,7 +54,7 @@ describe('createRecord', () => {
 
   it('lists one record when an acknowledged id is created again', async () => {
     const harness = await createOfflineHarness({
-      logs: [buildLog({ id: 'log', at: formatTimeAgo(HOUR_MS) })],
+      logs: [buildLog({ id: 'log', at: buildPastTimestamp(HOUR_MS) })],
     });
 
     await harness.createLog({ id: 'log' });
@@ -106,7 +110,7 @@ describe('updateRecord', () => {
 
     expect(engine.listPendingWrites()[0].body).toEqual({
       notes: 'Timothy',
-      updatedAt: formatTimeAgo(0),
+      updatedAt: buildPastTimestamp(0),
     });
   });
 
@@ -141,7 +145,7 @@ describe('updateRecord', () => {
         notes: 'Timothy',
       });
 
-      expect(updatedAt).toBe(formatTimeAgo(0));
+      expect(updatedAt).toBe(buildPastTimestamp(0));
     },
   );
 

@@ -2,7 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import { buildLog, HOUSEHOLD_ID, USER_ID } from '@/dev/testing/factories';
-import { createOfflineHarness, createSyncHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
+import {
+  createOfflineHarness,
+  createSyncHarness,
+  buildPastTimestamp,
+} from '@/dev/testing/sync-harness';
 
 describe('account', () => {
   it('opens from the cache with an offline change applied', async () => {
@@ -55,7 +59,7 @@ describe('account', () => {
 });
 
 describe('access with an end date', () => {
-  const access = { role: 'caregiver', accessExpiresAt: formatTimeAgo(-HOUR_MS) };
+  const access = { role: 'caregiver', accessExpiresAt: buildPastTimestamp(-HOUR_MS) };
 
   it('hides and erases the household on time while offline', async () => {
     const harness = await createOfflineHarness({ logs: [buildLog()] }, access);
@@ -93,7 +97,7 @@ describe('access with an end date', () => {
   );
 
   it('sends a log edit that was queued before the expiry', async () => {
-    const log = buildLog({ at: formatTimeAgo(HOUR_MS) });
+    const log = buildLog({ at: buildPastTimestamp(HOUR_MS) });
     const harness = await createOfflineHarness({ logs: [log] }, access);
     await harness.engine.updateRecord(HOUSEHOLD_ID, 'logs', log, { notes: 'Corrected' });
     await setImmediate();

@@ -11,7 +11,7 @@ import {
   buildReminderEvent,
   HOUSEHOLD_ID,
 } from '@/dev/testing/factories';
-import { createOfflineHarness, formatTimeAgo, listIds } from '@/dev/testing/sync-harness';
+import { createOfflineHarness, buildPastTimestamp, listIds } from '@/dev/testing/sync-harness';
 import { isUrgentLog } from '@/lib/alerts/urgent-signs';
 import { buildCreateBody } from '@/lib/sync/missing-records';
 
@@ -22,7 +22,7 @@ const LONG_NOTES = 'x'.repeat(15_000);
 const TIME_RANGE = { from: DEFAULT_NOW - 20 * DAY_MS, to: DEFAULT_NOW - 5 * DAY_MS };
 
 function drawTime(random) {
-  return formatTimeAgo(random.drawInteger(0, 60) * 12 * HOUR_MS);
+  return buildPastTimestamp(random.drawInteger(0, 60) * 12 * HOUR_MS);
 }
 
 function drawLog(random, index) {
@@ -169,7 +169,7 @@ describe.each([
 describe('listScheduleEvents', () => {
   it('returns a year-old completion right after the latest one is undone', async () => {
     const [latest, previous, oldest] = [0, 365, 730].map((dayCount) =>
-      buildReminderEvent({ dueAt: formatTimeAgo(dayCount * DAY_MS) }),
+      buildReminderEvent({ dueAt: buildPastTimestamp(dayCount * DAY_MS) }),
     );
     const { engine } = await createOfflineHarness({ reminderEvents: [oldest, previous, latest] });
 
@@ -182,7 +182,7 @@ describe('listScheduleEvents', () => {
 describe('listLatestObservations', () => {
   it('returns the newest log of each appetite value', async () => {
     const logs = ['some', 'all', 'all'].map((appetite, dayCount) =>
-      buildLog({ type: 'feeding', data: { appetite }, at: formatTimeAgo(dayCount * DAY_MS) }),
+      buildLog({ type: 'feeding', data: { appetite }, at: buildPastTimestamp(dayCount * DAY_MS) }),
     );
     const { engine } = await createOfflineHarness({ logs });
 
@@ -196,7 +196,7 @@ describe('listRecords', () => {
   it('returns the oldest record first', async () => {
     const rabbits = [
       buildRabbit({ id: 'newer' }),
-      buildRabbit({ id: 'older', createdAt: formatTimeAgo(DAY_MS) }),
+      buildRabbit({ id: 'older', createdAt: buildPastTimestamp(DAY_MS) }),
     ];
     const { engine } = await createOfflineHarness({ rabbits });
 

@@ -1,7 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import { buildErrorResponse } from '@/dev/in-memory-server/http';
 import { buildLog, buildVetRecord, HOUSEHOLD_ID } from '@/dev/testing/factories';
-import { createOfflineHarness, createSyncHarness, formatTimeAgo } from '@/dev/testing/sync-harness';
+import {
+  createOfflineHarness,
+  createSyncHarness,
+  buildPastTimestamp,
+} from '@/dev/testing/sync-harness';
 
 async function arrangeRejectedLog(response = buildErrorResponse(403, 'forbidden')) {
   const harness = await createSyncHarness();
@@ -61,7 +65,7 @@ describe('refused writes', () => {
 });
 
 describe('conflicts', () => {
-  const log = buildLog({ at: formatTimeAgo(HOUR_MS) });
+  const log = buildLog({ at: buildPastTimestamp(HOUR_MS) });
 
   async function arrangeOfflineEdit() {
     const harness = await createOfflineHarness({ logs: [log] });
@@ -89,7 +93,7 @@ describe('conflicts', () => {
   it('applies a local edit that is later but arrives second', async () => {
     const harness = await arrangeConcurrentEdits({
       notes: 'Remote',
-      updatedAt: formatTimeAgo(MINUTE_MS),
+      updatedAt: buildPastTimestamp(MINUTE_MS),
     });
 
     expect(harness.listServerLogs()).toMatchObject([{ notes: 'Local' }]);
