@@ -2,6 +2,7 @@ import pytest
 
 from dev.databases import create_temporary_database
 from tests.support.deployment import Deployment
+from tests.support.processes import wait_until
 from tests.support.remote_client import RemoteHousehold, RemoteSocket
 
 
@@ -20,12 +21,14 @@ def household(deployment):
 
 
 @pytest.fixture
-def connect_socket(household):
+def connect_socket(deployment, household):
     sockets = []
 
     def connect_to_server(base_url, token=household.token):
         socket = RemoteSocket(base_url, token)
         sockets.append(socket)
+        # A server subscribes to Redis in the background when its first socket connects.
+        wait_until(deployment.list_socket_subscribers, "the server's Redis subscription")
         return socket
 
     yield connect_to_server

@@ -3,8 +3,6 @@ from contextlib import closing
 from datetime import timedelta
 from uuid import uuid4
 
-from redis import Redis
-
 from hayloft.clock import get_current_time
 from hayloft.production.application import BROKER_OPTIONS
 from tests.support.account_pages import exchange_code, find_link, submit_form, submit_sign_in
@@ -23,10 +21,9 @@ def test_revision_event_crosses_processes(deployment, household, connect_socket)
 
 def test_idle_subscription_outlasts_the_read_timeout(deployment, connect_socket):
     connect_socket(deployment.urls[1])
-    redis = Redis.from_url(deployment.redis_url)
 
     def has_idle_subscriber():
-        subscribers = redis.client_list("pubsub")
+        subscribers = deployment.list_socket_subscribers()
         return any(
             int(client["idle"]) > BROKER_OPTIONS["socket_timeout"] + 2 for client in subscribers
         )

@@ -9,6 +9,7 @@ import sys
 from contextlib import ExitStack, contextmanager
 
 from aiosmtpd.controller import Controller
+from redis import Redis
 
 from hayloft.production.settings import SettingsSchema
 from tests.support.processes import (
@@ -61,18 +62,9 @@ class Deployment:
         self.urls = [f"http://{LOOPBACK}:{port}" for port in server_ports]
         self.environment = self._build_environment()
 
-        redis_options = [
-            "--bind",
-            LOOPBACK,
-            "--port",
-            str(redis_port),
-            "--dir",
-            directory,
-            "--save",
-            "",
-        ]
+        redis_command = ["redis-server", "--bind", LOOPBACK, "--port", str(redis_port)]
         self.redis = self.define_process(
-            "redis", ["redis-server", *redis_options], "Ready to accept"
+            "redis", [*redis_command, "--dir", directory, "--save", ""], "Ready to accept"
         )
         self.servers = [
             self.define_process(
@@ -112,6 +104,11 @@ class Deployment:
             timeout=TIMEOUT_SECONDS,
             check=True,
         )
+
+    def list_socket_subscribers(self):
+        """List the Redis clients of the Socket.IO channel. Celery subscribes only to patterns."""
+        with Redis.from_url(self.redis_url) as redis:
+            return [client for client in redis.client_list("pubsub") if int(client["sub"])]
 
     def define_process(self, name, command, ready_text):
         return ProcessGroup(command, self.environment, self._directory / f"{name}.log", ready_text)
