@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 
 /** Follows the pending link. An invite link waits for sign-in. */
 export function LinkHandler(): null {
-  const { links, session } = useServices();
+  const { links } = useServices();
   const navigation = useNavigation();
   const link = useStore(links.store, (state) => state.pendingLink);
   const isSignedIn = use(AccountContext) !== null;
@@ -22,13 +22,12 @@ export function LinkHandler(): null {
     } else if (link.screen === 'join') {
       navigation.navigate(hasHousehold ? 'AddHousehold' : 'Onboarding', { inviteCode: link.code });
     } else if (hasHousehold) {
-      if (link.householdId) session.selectHousehold(link.householdId);
       navigation.navigate(
         'Tabs',
-        { screen: 'Today', params: { logType: link.logType } },
+        { screen: 'Today', params: { householdId: link.householdId, logType: link.logType } },
         { pop: true },
       );
     }
-  }, [link, links, session, navigation, isSignedIn, hasHousehold]);
+  }, [link, links, navigation, isSignedIn, hasHousehold]);
   return null;
 }

@@ -14,6 +14,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SPACING } from '@/constants/spacing';
+import { useLinkedHousehold } from '@/hooks/navigation/useLinkedHousehold';
 import { useAgenda } from '@/hooks/reminders/useAgenda';
 import { useReminderTextContext } from '@/hooks/reminders/useReminderTextContext';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
   const refreshProps = usePullToRefresh(syncEngine.syncAll);
   const listRef = useRef<FlatList<AgendaGroup>>(null);
   useScrollToTop(listRef);
+  useLinkedHousehold();
 
   const header = (
     <TabHeader

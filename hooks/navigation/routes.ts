@@ -23,7 +23,7 @@ export type ReminderDefaults = Partial<
 
 export type TabParamList = {
   /** `logType` opens the quick log sheet. It can come from a link, so it is not validated. */
-  Today: { logType?: string } | undefined;
+  Today: { householdId?: string; logType?: string } | undefined;
   Rabbits: undefined;
   Resources: undefined;
   Household: undefined;

@@ -31,17 +31,10 @@ describe('a tap', () => {
 
     await sendResponse('open');
 
-    expect(services.links.store.getState().pendingLink).toEqual({ screen: 'today' });
-  });
-
-  it('selects the household of the reminder', async () => {
-    const { sendResponse, server, services, syncInBackground } = await deliverReminder();
-    services.session.selectHousehold(server.addHousehold(USER_ID, { name: 'Warren' }).id);
-    await syncInBackground();
-
-    await sendResponse('open');
-
-    expect(services.session.store.getState().household.id).toBe(HOUSEHOLD_ID);
+    expect(services.links.store.getState().pendingLink).toEqual({
+      screen: 'today',
+      householdId: HOUSEHOLD_ID,
+    });
   });
 });
 

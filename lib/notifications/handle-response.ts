@@ -23,8 +23,7 @@ const actionMutex = new Mutex();
 
 async function openToday({ session, links }: ResponseServices, householdId: string): Promise<void> {
   await session.restoreSession();
-  session.selectHousehold(householdId);
-  links.openUrl('hayloft://today');
+  links.openUrl(`hayloft://today?householdId=${householdId}`);
 }
 
 async function performActionWithFeedback(
