@@ -86,13 +86,13 @@ function LogTypeLabel({ type, isSelected }: LogTypeLabelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, paddingHorizontal: 2 },
+  bar: { flexGrow: 1 },
   item: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
     alignItems: 'center',
     gap: 3,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     paddingVertical: 6,
     borderRadius: RADII.control,
   },

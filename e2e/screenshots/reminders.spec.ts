@@ -186,3 +186,25 @@ test('reminder history', async ({ household, openPhone }) => {
   await expect(phone.getText('Missed')).toBeVisible();
   await captureScene(phone.page, 'reminder-history');
 });
+
+test('reminders without history', async ({ household, openPhone }) => {
+  const clover = await household.addRabbit();
+  const phone = await openPhone(household.owner, { now });
+  await phone.pressButton(/^Clover /);
+  await phone.openTab('Reminders');
+  await captureScene(phone.page, 'reminders-tab-empty');
+
+  await addReminder(household, [clover], { paused: true });
+  await phone.pressButton(/^Breakfast/);
+  await captureScene(phone.page, 'reminder-detail-paused');
+});
+
+test('a completion that is pending', async ({ household, openPhone }) => {
+  await addReminder(household, [await household.addRabbit()]);
+  const phone = await openPhone(household.owner, { now });
+  await phone.waitForSync();
+  await phone.goOffline();
+  await phone.pressButton(/^Complete Breakfast/);
+  await expect(phone.getButton('Sync status: 1 pending')).toBeVisible();
+  await captureScene(phone.page, 'today-pending');
+});
