@@ -1,6 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
+import { type Control, Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { LOG_FIELD_COMPONENTS } from '@/components/logs/LogFields';
@@ -53,22 +53,28 @@ function QuickLogForm({
   const { control, setValue } = form;
   const type = useWatch({ control, name: 'type' });
   const hasInput = useHasInput(control);
-  const { field: rabbitField, fieldState } = useController({ control, name: 'rabbitIds' });
+  // `useController` would render the whole sheet between a press of Save and its toast.
+  const rabbitIds = useWatch({ control, name: 'rabbitIds' });
+  const { isSubmitted } = useFormState({ control });
   const [hasChosenRabbits, setHasChosenRabbits] = useState(initialRabbitId !== undefined);
   const saveLogs = useSaveQuickLog();
   const TypeFields = LOG_FIELD_COMPONENTS[type];
 
-  function selectType(newType: LogType): void {
-    const isSelectionValid =
-      LOG_TYPE_DETAILS[newType].allowsMultipleRabbits || rabbitField.value.length === 1;
-    setValue('type', newType);
-    if (hasChosenRabbits && isSelectionValid) return;
-    rabbitField.onChange(selectDefaultRabbitIds(history, newType, allRabbitIds));
+  function setRabbitIds(newRabbitIds: string[]): void {
+    setValue('rabbitIds', newRabbitIds, { shouldValidate: isSubmitted });
   }
 
-  function selectRabbits(rabbitIds: string[]): void {
+  function selectType(newType: LogType): void {
+    const isSelectionValid =
+      LOG_TYPE_DETAILS[newType].allowsMultipleRabbits || rabbitIds.length === 1;
+    setValue('type', newType);
+    if (hasChosenRabbits && isSelectionValid) return;
+    setRabbitIds(selectDefaultRabbitIds(history, newType, allRabbitIds));
+  }
+
+  function selectRabbits(newRabbitIds: string[]): void {
     setHasChosenRabbits(true);
-    rabbitField.onChange(rabbitIds);
+    setRabbitIds(newRabbitIds);
   }
 
   async function submitLogs(values: LogFormValues): Promise<boolean> {
@@ -82,9 +88,7 @@ function QuickLogForm({
       form={form}
       title={`Log ${type}`}
       submitLabel={
-        rabbitField.value.length > 0
-          ? `Save for ${describeRabbitSelection(rabbits, rabbitField.value)}`
-          : 'Save'
+        rabbitIds.length > 0 ? `Save for ${describeRabbitSelection(rabbits, rabbitIds)}` : 'Save'
       }
       hasUnsavedChanges={hasInput}
       onSubmit={submitLogs}
@@ -93,13 +97,19 @@ function QuickLogForm({
       <View style={styles.typeBar}>
         <LogTypeBar selectedType={type} onSelect={selectType} />
       </View>
-      <RabbitChips
-        isLabelHidden
-        rabbits={rabbits}
-        allowsMultiple={LOG_TYPE_DETAILS[type].allowsMultipleRabbits}
-        value={rabbitField.value}
-        onChange={selectRabbits}
-        error={fieldState.error?.message}
+      <Controller
+        control={control}
+        name="rabbitIds"
+        render={({ fieldState }) => (
+          <RabbitChips
+            isLabelHidden
+            rabbits={rabbits}
+            allowsMultiple={LOG_TYPE_DETAILS[type].allowsMultipleRabbits}
+            value={rabbitIds}
+            onChange={selectRabbits}
+            error={fieldState.error?.message}
+          />
+        )}
       />
       <TypeFields control={control} history={history} />
       <LogTimeAndNotes control={control} />
