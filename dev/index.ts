@@ -1,4 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+// Installs the loader that the dynamic import below needs.
+import 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 async function startPreview(): Promise<void> {
