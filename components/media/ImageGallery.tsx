@@ -13,7 +13,7 @@ import { GalleryPage } from '@/components/media/GalleryPage';
 import { SPACING } from '@/constants/spacing';
 import { darkTheme } from '@/constants/themes';
 
-const DISMISS_DISTANCE = 120;
+const DISMISS_DISTANCE = 160;
 const BACKGROUND_COLOR = '#05090A';
 const OVERLAY_COLOR = `${BACKGROUND_COLOR}D9`;
 
@@ -54,10 +54,10 @@ export function ImageGallery({
     galleryRef.current?.setIndex(newIndex);
   }
 
-  // The library repeats this call on every frame of the animation that follows the release.
-  const handleVerticalPull: GalleryProps['onVerticalPull'] = ({ translateY, released }) => {
+  // Called on every frame. With reduced motion the library reports no release, so none is awaited.
+  const handleVerticalPull: GalleryProps['onVerticalPull'] = ({ translateY }) => {
     'worklet';
-    if (!released || Math.abs(translateY) < DISMISS_DISTANCE || isDismissed.get()) return;
+    if (Math.abs(translateY) < DISMISS_DISTANCE || isDismissed.get()) return;
     isDismissed.set(true);
     scheduleOnRN(onClose);
   };
