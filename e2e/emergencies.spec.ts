@@ -64,10 +64,9 @@ test('the emergency card opens offline in two taps and shares with its photo', a
   household,
   openPhone,
 }) => {
-  await addCloverWithRecords(household);
+  const { photoKey } = await addCloverWithRecords(household);
   const phone = await openPhone(household.owner);
-  await expect(phone.page.locator('img[src^="blob:"]').first()).toBeVisible();
-  await phone.page.waitForLoadState('networkidle');
+  await phone.waitForLocalFile(photoKey);
   await phone.goOffline();
 
   await phone.pressButton(/See urgent signs/);

@@ -103,9 +103,7 @@ test('another member reads an attachment offline without having opened it', asyn
   await ownerPhone.pressButton('Save');
   const { key } = await (await upload).json();
   const phone = await openPhone(await household.addMember('viewer'));
-  const hasLocalFile = () =>
-    phone.page.evaluate(async (path) => Boolean(await caches.match(path)), `/${key}`);
-  await expect.poll(hasLocalFile).toBe(true);
+  await phone.waitForLocalFile(key);
 
   await phone.goOffline();
   await phone.restartApp();

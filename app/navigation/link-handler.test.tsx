@@ -11,7 +11,7 @@ async function openLinkToAnotherHousehold(app) {
 }
 
 it('opens Today in the household that a link names', async () => {
-  const app = await renderScreen('ProfileForm');
+  const app = await renderScreen('Today');
 
   await openLinkToAnotherHousehold(app);
 

@@ -41,7 +41,7 @@ test('vet contacts and the care sheet', async ({ openPhone }) => {
 });
 
 test('open and resolved alert', async ({ household, openPhone }) => {
-  const rabbitId = await addCloverWithRecords(household);
+  const { rabbitId } = await addCloverWithRecords(household);
   for (const [index, log] of URGENT_LOGS.entries()) {
     const at = toIsoString(Date.now() - (index + 1) * HOUR_MS);
     await household.addRecord('logs', { ...log, rabbitId, at });

@@ -54,5 +54,5 @@ export async function addCloverWithRecords(household: TestHousehold) {
   });
   await household.addRecord('vetContacts', REGULAR_VET);
   await Promise.all([uploadImage(household, photoKey), uploadImage(household, key)]);
-  return rabbitId;
+  return { rabbitId, photoKey };
 }

@@ -61,6 +61,12 @@ export class Phone {
     return this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  waitForLocalFile(mediaKey: string) {
+    const hasLocalFile = () =>
+      this.page.evaluate(async (path) => Boolean(await caches.match(path)), `/${mediaKey}`);
+    return expect.poll(hasLocalFile).toBe(true);
+  }
+
   waitForSync() {
     return expect(this.page.getByLabel('Sync status: Synced')).toBeAttached();
   }
