@@ -1,11 +1,13 @@
 import { getCalendars, Weekday } from 'expo-localization';
 import { DateTime } from 'luxon';
 import { type ReactElement, useState } from 'react';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { Modal, StyleSheet, View } from 'react-native';
+import { DatePickerModalContent } from 'react-native-paper-dates';
 
 import type { FieldProps } from '@/components/ui/FieldFrame';
 import { PickerField } from '@/components/ui/PickerField';
 import { usePickerLocale } from '@/hooks/ui/usePickerLocale';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CalendarDate } from '@/lib/time/calendar';
 
@@ -32,6 +34,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { formatDate } = useFormatter();
+  const { colors } = useAppTheme();
   const locale = usePickerLocale();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -50,19 +53,27 @@ export function DateField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          presentationStyle="pageSheet"
-          locale={locale}
-          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
-          label={fieldProps.label}
-          saveLabel="Done"
-          date={toPickerDate(value)}
-          validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
-          onConfirm={handleConfirm}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <Modal
+          transparent
+          statusBarTranslucent
+          animationType="slide"
+          aria-label={fieldProps.label}
+          onRequestClose={() => setIsOpen(false)}
+        >
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+            <DatePickerModalContent
+              mode="single"
+              locale={locale}
+              startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
+              label={fieldProps.label}
+              saveLabel="Done"
+              date={toPickerDate(value)}
+              validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
+              onConfirm={handleConfirm}
+              onDismiss={() => setIsOpen(false)}
+            />
+          </View>
+        </Modal>
       )}
     </>
   );

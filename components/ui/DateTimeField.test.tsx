@@ -31,7 +31,9 @@ describe('DateTimeField', () => {
     const onChange = await renderField();
     await pressButton('Time: 00:30');
 
-    await confirmPicker({ hours: 18, minutes: 5 });
+    await fireEventAsync.changeText(screen.getByDisplayValue('00'), '18');
+    await fireEventAsync.changeText(screen.getByDisplayValue('30'), '5');
+    await pressButton('Done');
 
     expect(onChange).toHaveBeenCalledWith(Date.parse('2027-03-27T18:05:00+01:00'));
   });
