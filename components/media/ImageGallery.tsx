@@ -62,6 +62,13 @@ export function ImageGallery({
     scheduleOnRN(onClose);
   };
 
+  // The library detects a pull by its initial velocity, so a slow one arrives as an ordinary pan.
+  const handlePanEnd: GalleryProps['onPanEnd'] = ({ translationX, translationY }) => {
+    const isZoomed = galleryRef.current?.getState().scale !== 1;
+    const verticalExcess = Math.abs(translationY) - Math.abs(translationX);
+    if (!isZoomed && verticalExcess >= DISMISS_DISTANCE) onClose();
+  };
+
   return (
     <ThemeProvider theme={darkTheme}>
       {isFocused && <StatusBar style="light" />}
@@ -79,6 +86,7 @@ export function ImageGallery({
             tapOnEdgeToItem={false}
             onIndexChange={selectIndex}
             onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
+            onPanEnd={handlePanEnd}
             onVerticalPull={handleVerticalPull}
           />
         </View>
