@@ -2,10 +2,14 @@ import { getCalendars, Weekday } from 'expo-localization';
 import { DateTime } from 'luxon';
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { DatePickerModalContent } from 'react-native-paper-dates';
+import { Calendar } from 'react-native-paper-dates';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FieldProps } from '@/components/ui/FieldFrame';
+import { IconButton } from '@/components/ui/IconButton';
 import { PickerField } from '@/components/ui/PickerField';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
 import { usePickerLocale } from '@/hooks/ui/usePickerLocale';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -35,10 +39,11 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { formatDate } = useFormatter();
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const locale = usePickerLocale();
   const [isOpen, setIsOpen] = useState(false);
 
-  function handleConfirm({ date }: { date: Date | undefined }): void {
+  function selectDate({ date }: { date: Date | undefined }): void {
     setIsOpen(false);
     if (date) onChange(DateTime.fromJSDate(date).toISODate() as CalendarDate);
   }
@@ -60,17 +65,25 @@ export function DateField({
           aria-label={fieldProps.label}
           onRequestClose={() => setIsOpen(false)}
         >
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
-            <DatePickerModalContent
+          <View style={[styles.page, { backgroundColor: colors.surface, paddingTop: insets.top }]}>
+            <View style={styles.header}>
+              <IconButton
+                icon="close"
+                label="Close calendar"
+                color="onSurface"
+                onPress={() => setIsOpen(false)}
+              />
+              <Text role="heading" variant="heading" style={styles.title}>
+                {fieldProps.label}
+              </Text>
+            </View>
+            <Calendar
               mode="single"
               locale={locale}
               startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
-              label={fieldProps.label}
-              saveLabel="Done"
               date={toPickerDate(value)}
               validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
-              onConfirm={handleConfirm}
-              onDismiss={() => setIsOpen(false)}
+              onChange={selectDate}
             />
           </View>
         </Modal>
@@ -78,3 +91,9 @@ export function DateField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm },
+  title: { flex: 1 },
+});

@@ -13,8 +13,9 @@ async function renderField() {
   return onChange;
 }
 
-function confirmPicker(selection: object) {
-  return fireEventAsync(screen.getByText('Done'), 'confirm', selection);
+// The calendar renders its days only after a native layout.
+function selectDate(date: Date) {
+  return fireEventAsync(screen.UNSAFE_getByProps({ mode: 'single' }), 'change', { date });
 }
 
 describe('DateTimeField', () => {
@@ -22,7 +23,7 @@ describe('DateTimeField', () => {
     const onChange = await renderField();
     await pressButton('Date: Mar 27, 2027');
 
-    await confirmPicker({ date: new Date(2027, 2, 29, 23, 59, 59) });
+    await selectDate(new Date(2027, 2, 29, 23, 59, 59));
 
     expect(onChange).toHaveBeenCalledWith(Date.parse('2027-03-29T00:30:00+02:00'));
   });
